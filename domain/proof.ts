@@ -34,6 +34,10 @@ export interface Proof {
   reviewedAt: Date | null;
 }
 
+export function isUnfinishedReport(evidence: Evidence): boolean {
+  return evidence.kind === 'photo' && evidence.unfinishedReason !== null;
+}
+
 /** Returns the text whose SHA-256 is a task's `proofCodeHash`. */
 export function getProofCodeHashInput(taskId: string, code: string): string {
   return `${taskId}:${code}`;

@@ -98,6 +98,8 @@ export interface Skip {
   /** The device's time. */
   at: Date;
   receivedAt: Date;
+  /** Lets matching read only the skips of tasks that can still be offered. */
+  taskExpiresAt: Date;
 }
 
 export const MIN_TASK_PAY_PAISE = 1_000;

@@ -1,0 +1,17 @@
+import { addCountryCode } from '@/domain/parsers';
+import { getAuth, type UserRecord } from 'firebase-admin/auth';
+
+export async function findUserById(uid: string): Promise<UserRecord | null> {
+  const { users } = await getAuth().getUsers([{ uid }]);
+  return users[0] ?? null;
+}
+
+export async function findUserByPhone(phone: string): Promise<UserRecord | null> {
+  const { users } = await getAuth().getUsers([{ phoneNumber: addCountryCode(phone) }]);
+  return users[0] ?? null;
+}
+
+export async function findOrCreateUser(phone: string): Promise<UserRecord> {
+  const user = await findUserByPhone(phone);
+  return user ?? getAuth().createUser({ phoneNumber: addCountryCode(phone) });
+}

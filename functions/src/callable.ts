@@ -1,0 +1,86 @@
+import type { CallableName, RequestOf, ResponseOf } from '@/domain/callables';
+import { AppError } from '@/domain/errors';
+import type { Role } from '@/domain/staff';
+import type { CallableRequest } from 'firebase-functions/https';
+import type { z } from 'zod';
+
+import { findDocument, getRef } from './firestore';
+import type { BackendServices } from './services';
+
+export interface PublicContext {
+  services: BackendServices;
+  now: Date;
+  ipAddress: string;
+}
+
+export interface CallerContext extends PublicContext {
+  callerId: string;
+  role: Role;
+}
+
+export type CallableHandler<Name extends CallableName> = (
+  call: CallableRequest<unknown>,
+  services: BackendServices,
+) => Promise<ResponseOf<Name>>;
+
+interface CallableDefinition<Name extends CallableName, Request, Context> {
+  name: Name;
+  schema: z.ZodType<Request, RequestOf<Name>>;
+  handle(request: Request, context: Context): Promise<ResponseOf<Name>>;
+}
+
+/** Google's front end appends the peer's address. The client controls every earlier entry. */
+function getIpAddress({ rawRequest }: CallableRequest<unknown>): string {
+  return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'unknown';
+}
+
+function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  throw new AppError('invalid_request', problems.join('; '));
+}
+
+async function authorizeCaller(
+  { auth }: CallableRequest<unknown>,
+  roles: Role[],
+): Promise<{ callerId: string; role: Role }> {
+  if (!auth) throw new AppError('not_signed_in', 'the request has no valid ID token');
+
+  const role = auth.token.role === 'reviewer' ? 'reviewer' : 'worker';
+  if (!roles.includes(role)) {
+    throw new AppError(
+      'permission_denied',
+      `role is "${role}", expected "${roles.join('" or "')}"`,
+    );
+  }
+  // An ID token keeps its role claim for up to an hour after the role is revoked.
+  if (role === 'reviewer' && (await findDocument(getRef('revokedReviewers', auth.uid)))) {
+    throw new AppError('permission_denied', `reviewer ${auth.uid} is revoked`);
+  }
+  return { callerId: auth.uid, role };
+}
+
+/** Defines a callable that needs no sign-in. */
+export function definePublicCallable<Name extends CallableName, Request>({
+  schema,
+  handle,
+}: CallableDefinition<Name, Request, PublicContext>): CallableHandler<Name> {
+  return async (call, services) =>
+    handle(parseRequest(schema, call.data), {
+      services,
+      now: new Date(),
+      ipAddress: getIpAddress(call),
+    });
+}
+
+/** Defines a callable for signed-in users with one of `roles`. */
+export function defineCallable<Name extends CallableName, Request>(
+  definition: CallableDefinition<Name, Request, CallerContext> & { roles: Role[] },
+): CallableHandler<Name> {
+  return async (call, services) => {
+    const caller = await authorizeCaller(call, definition.roles);
+    const context = { ...caller, services, now: new Date(), ipAddress: getIpAddress(call) };
+    return definition.handle(parseRequest(definition.schema, call.data), context);
+  };
+}

@@ -1,0 +1,4 @@
+/** Returns whether `error` is an SDK error or an `AppError` with the given `code`. */
+export function hasErrorCode(error: unknown, code: string | number): boolean {
+  return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
+}

@@ -1,0 +1,56 @@
+import { AppError } from '@/domain/errors';
+import { MAX_UPLOADS_PER_DAY } from '@/domain/media';
+import { DAY_MS } from '@/domain/time';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { findDocument, getRef, queryByWorker } from '../firestore';
+import { computeSha256 } from '../hashing';
+import type { RateLimit } from '../rate-limit';
+import type { Upload } from '../server-collections';
+import type { MediaStore } from '../services';
+
+export function getUploadLimit(workerId: string): RateLimit {
+  return { id: `upload_${workerId}`, maxCount: MAX_UPLOADS_PER_DAY, windowMs: DAY_MS };
+}
+
+/** A retry stores nothing twice under this key, and no image can be replaced after its review. */
+export function deriveMediaKey(workerId: string, bytes: Buffer): string {
+  return `${workerId}_${computeSha256(bytes)}`;
+}
+
+export function assertKeyOwner(key: string, workerId: string): void {
+  if (key.slice(0, key.lastIndexOf('_')) !== workerId) {
+    throw new AppError(
+      'permission_denied',
+      `media key ${key} does not belong to worker ${workerId}`,
+    );
+  }
+}
+
+export async function assertOwnUpload(
+  transaction: Transaction,
+  key: string,
+  workerId: string,
+): Promise<void> {
+  assertKeyOwner(key, workerId);
+  const upload = await findDocument(getRef('uploads', key), transaction);
+  if (!upload?.isStored) throw new AppError('photo_missing', `media key ${key} is not stored`);
+}
+
+/** Deletes the worker's images that have `purpose`, except for `retainedKeys`. */
+export async function deleteUploads(
+  mediaStore: MediaStore,
+  { workerId, purpose }: Pick<Upload, 'workerId' | 'purpose'>,
+  retainedKeys: string[] = [],
+): Promise<void> {
+  const uploads = await queryByWorker('uploads', workerId).where('purpose', '==', purpose).get();
+  await Promise.all(
+    uploads.docs
+      .filter((upload) => !retainedKeys.includes(upload.id))
+      .map(async (upload) => {
+        // The record is deleted last, so that a rerun after a crash still finds the image.
+        await mediaStore.delete(upload.id);
+        await upload.ref.delete();
+      }),
+  );
+}

@@ -1,0 +1,25 @@
+import { LANGUAGES } from '@/domain/languages';
+import { parseOrThrow, type Parser, parseShortText } from '@/domain/parsers';
+import { z } from 'zod';
+
+/** Returns a schema that applies a form's `parser`, so that both report the same error code. */
+export function createParsedSchema<T>(parser: Parser<T>): z.ZodType<T, string> {
+  return z.string().transform((text) => parseOrThrow(parser, text));
+}
+
+/** An ID becomes a path segment: it has no slash, and Firestore reserves a leading `__`. */
+export const idSchema = z.string().regex(/^[A-Za-z\d][\w-]{0,199}$/);
+
+export const dateTimeSchema = z.iso.datetime().transform((text) => new Date(text));
+export const languageSchema = z.enum(LANGUAGES).default('en');
+export const shortTextSchema = createParsedSchema(parseShortText);
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+
+export const reviewDecisionSchema = z.discriminatedUnion('decision', [
+  z.object({ decision: z.literal('approve') }),
+  z.object({ decision: z.literal('reject'), reason: shortTextSchema }),
+]);

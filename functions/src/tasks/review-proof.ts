@@ -1,0 +1,57 @@
+import { AppError } from '@/domain/errors';
+import { closeTask } from '@/domain/task-transitions';
+import { z } from 'zod';
+
+import { defineCallable } from '../callable';
+import { getRef, readDocument, runTransaction } from '../firestore';
+import { writeTask } from './task-documents';
+import { notifyWorker } from '../push/notify-worker';
+import { idSchema, reviewDecisionSchema } from '../schemas';
+import { releasePendingEarning, removePendingEarning } from '../wallet/ledger';
+
+export const reviewProof = defineCallable({
+  name: 'reviewProof',
+  roles: ['reviewer'],
+  schema: z.object({ taskId: idSchema }).and(reviewDecisionSchema),
+  async handle(request, { callerId, services, now }) {
+    const { taskId } = request;
+    const proofRef = getRef('proofs', taskId);
+    const status = request.decision === 'approve' ? 'accepted' : 'rejected';
+    const reason = request.decision === 'reject' ? request.reason : null;
+
+    const review = await runTransaction(async (transaction) => {
+      const [task, proof] = await Promise.all([
+        readDocument(getRef('tasks', taskId), transaction),
+        readDocument(proofRef, transaction),
+      ]);
+      const isRepeat = proof.status === status && proof.reviewedBy === callerId;
+      if (isRepeat) return null;
+      if (task.status !== 'submitted') {
+        throw new AppError(
+          'already_reviewed',
+          `task ${taskId} has status "${task.status}", expected "submitted"`,
+        );
+      }
+
+      const wallet = await readDocument(getRef('wallets', proof.workerId), transaction);
+      transaction.update(proofRef, { status, reason, reviewedBy: callerId, reviewedAt: now });
+      if (status === 'accepted') {
+        writeTask(transaction, closeTask(task, 'completed', now));
+        releasePendingEarning(transaction, wallet, task, now);
+      } else {
+        writeTask(transaction, { ...closeTask(task, 'rejected', now), rejectReason: reason });
+        removePendingEarning(transaction, wallet, task);
+      }
+      return { workerId: proof.workerId, amountPaise: task.payPaise };
+    });
+
+    if (review) {
+      await notifyWorker(services.pushSender, review.workerId, {
+        event: `proof_${status}`,
+        subjectId: taskId,
+        amountPaise: review.amountPaise,
+      });
+    }
+    return null;
+  },
+});

@@ -1,0 +1,77 @@
+import { AppError } from '@/domain/errors';
+import { isTaskActive, SKIP_REASONS, type Task } from '@/domain/task';
+import { reopenTask } from '@/domain/task-transitions';
+import { isVerified } from '@/domain/worker';
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { defineCallable } from '../callable';
+import {
+  findDocument,
+  getOffersCollection,
+  getRef,
+  readDocument,
+  runTransaction,
+} from '../firestore';
+import { dateTimeSchema, idSchema } from '../schemas';
+import { clearActiveTask, getSkipRef, writeTask } from './task-documents';
+import { openServerTicket } from '../support/server-tickets';
+
+function releaseTask(transaction: Transaction, task: Task, workerId: string, now: Date): void {
+  writeTask(transaction, reopenTask(task));
+  clearActiveTask(transaction, workerId);
+  if (task.proofType === 'code') {
+    transaction.update(getRef('taskSecrets', task.id), { wrongRequestIds: [] });
+  }
+
+  const mayHoldGoods = task.steps.some((step) => step.kind === 'action' && step.doneAt !== null);
+  if (mayHoldGoods) {
+    openServerTicket(transaction, {
+      topic: 'skip_after_action',
+      workerId,
+      taskId: task.id,
+      createdAt: now,
+    });
+  }
+}
+
+export const skipTask = defineCallable({
+  name: 'skipTask',
+  roles: ['worker'],
+  schema: z.object({ taskId: idSchema, reason: z.enum(SKIP_REASONS), at: dateTimeSchema }),
+  async handle({ taskId, reason, at }, { callerId: workerId, now }) {
+    const taskRef = getRef('tasks', taskId);
+    const skipRef = getSkipRef(workerId, taskId);
+
+    await runTransaction(async (transaction) => {
+      const [task, worker, earlierSkip] = await Promise.all([
+        readDocument(taskRef, transaction),
+        readDocument(getRef('workers', workerId), transaction),
+        findDocument(skipRef, transaction),
+      ]);
+      if (earlierSkip) return;
+      if (!isVerified(worker)) {
+        throw new AppError(
+          'worker_not_approved',
+          `worker ${workerId} has status "${worker.status}"`,
+        );
+      }
+
+      const wasAccepted = task.assignedWorkerId === workerId;
+      transaction.create(skipRef, {
+        workerId,
+        taskId,
+        reason,
+        wasAccepted,
+        at,
+        receivedAt: now,
+        taskExpiresAt: task.expiresAt,
+      });
+      transaction.delete(getOffersCollection(workerId).doc(taskId));
+      if (wasAccepted && isTaskActive(task)) releaseTask(transaction, task, workerId, now);
+      if (reason === 'unsafe')
+        transaction.update(taskRef, { unsafeSkipCount: task.unsafeSkipCount + 1 });
+    });
+    return null;
+  },
+});

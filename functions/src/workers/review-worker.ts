@@ -1,0 +1,47 @@
+import { AppError } from '@/domain/errors';
+import { z } from 'zod';
+
+import { defineCallable } from '../callable';
+import { getRef, readDocument, runTransaction } from '../firestore';
+import { notifyWorker } from '../push/notify-worker';
+import { idSchema, reviewDecisionSchema } from '../schemas';
+
+export const reviewWorker = defineCallable({
+  name: 'reviewWorker',
+  roles: ['reviewer'],
+  schema: z.object({ workerId: idSchema }).and(reviewDecisionSchema),
+  async handle(request, { callerId, services, now }) {
+    const { workerId } = request;
+    const workerRef = getRef('workers', workerId);
+    const verificationRef = getRef('verifications', workerId);
+    const status = request.decision === 'approve' ? 'approved' : 'rejected';
+    const rejectReason = request.decision === 'reject' ? request.reason : null;
+
+    const reviewedWorker = await runTransaction(async (transaction) => {
+      const [worker, verification] = await Promise.all([
+        readDocument(workerRef, transaction),
+        readDocument(verificationRef, transaction),
+      ]);
+      const isRepeat = worker.status === status && verification.reviewedBy === callerId;
+      if (isRepeat) return null;
+      if (worker.status !== 'pending_review') {
+        throw new AppError(
+          'already_reviewed',
+          `worker ${workerId} has status "${worker.status}", expected "pending_review"`,
+        );
+      }
+
+      transaction.update(workerRef, { status, rejectReason });
+      transaction.update(verificationRef, { reviewedBy: callerId, reviewedAt: now });
+      return worker;
+    });
+
+    if (reviewedWorker) {
+      await notifyWorker(services.pushSender, reviewedWorker, {
+        event: `profile_${status}`,
+        subjectId: workerId,
+      });
+    }
+    return null;
+  },
+});
