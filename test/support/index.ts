@@ -1,0 +1,13 @@
+export * from './backend-lifecycle';
+export * from './clients';
+export * from './documents';
+export * from './environment';
+export * from './jpeg';
+export * from './locations';
+export * from './proofs';
+export * from './scheduled-jobs';
+export * from './services';
+export * from './task-factories';
+export { pauseTriggers, waitForTriggers } from './triggers';
+export * from './user-factories';
+export * from './wait-until';
