@@ -43,7 +43,7 @@ service cloud.firestore {
       }
 
       function canEditIdentity(before) {
-        return before.status in ['draft', 'rejected'];
+        return before.status in ['draft', 'rejected'] && before.deletionRequestedAt == null;
       }
 
       function canGoOnline(before, after) {
@@ -102,10 +102,20 @@ service cloud.firestore {
       allow read: if isOwner(workerId) || isReviewer();
     }
 
-    match /{collection}/{documentId} {
-      allow read: if collection in ['payoutMethods', 'proofs', 'ledgerEntries', 'withdrawals',
-          'supportTickets']
-        && (isReviewer() || isOwner(resource.data.workerId));
+    match /payoutMethods/{methodId} {
+      allow read: if isReviewer() || isOwner(resource.data.workerId);
+    }
+
+    match /proofs/{taskId} {
+      allow read: if isReviewer() || isOwner(resource.data.workerId);
+    }
+
+    match /ledgerEntries/{entryId} {
+      allow read: if isReviewer() || isOwner(resource.data.workerId);
+    }
+
+    match /withdrawals/{withdrawalId} {
+      allow read: if isReviewer() || isOwner(resource.data.workerId);
     }
 
     match /supportTickets/{ticketId} {
@@ -127,6 +137,7 @@ service cloud.firestore {
         return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
       }
 
+      allow read: if isReviewer() || isOwner(resource.data.workerId);
       // A deleted worker's ID token stays valid for up to an hour.
       allow create: if isOwner(request.resource.data.workerId)
         && isNewTicket(request.resource.data)
