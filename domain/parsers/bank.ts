@@ -1,4 +1,4 @@
-import { normalizeIdentifier, normalizeInput } from './normalize';
+import { normalizeIdentifier, normalizeLabelledInput } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 
 export function parseIfsc(text: string): ParseResult<string> {
@@ -13,7 +13,7 @@ export function parseAccountNumber(text: string): ParseResult<string> {
 }
 
 export function parseUpiId(text: string): ParseResult<string> {
-  const upiId = normalizeInput(text).replace(/ ?@ ?/, '@').toLowerCase();
+  const upiId = normalizeLabelledInput(text).replace(/ ?@ ?/, '@').toLowerCase();
   if (/^[\w.-]{2,256}@[a-z]{2,64}$/.test(upiId)) return acceptValue(upiId);
   return rejectInput(/^[^@]+@[\w-]+\.[a-z.]+$/.test(upiId) ? 'upi_is_email' : 'upi_format');
 }

@@ -5,15 +5,20 @@ import { normalizeInput } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 
 const DEGREES = '(-?\\d{1,3}(?:\\.\\d+)?)';
-const LINK_PAIR = `${DEGREES},[+ ]?${DEGREES}(?=$|[&#/?,( ])`;
-const SEXAGESIMAL = `(\\d{1,3})° ?([0-5]?\\d)['’′] ?([0-5]?\\d(?:\\.\\d+)?)(?:["”]|′′) ?`;
+const LINK_PAIR = `${DEGREES},[+ ]?${DEGREES}(?=$|[&#/?,;( ])`;
+const SEXAGESIMAL = `(\\d{1,3})° ?([0-5]?\\d)['’′] ?([0-5]?\\d(?:\\.\\d+)?)(?:["”]|['’′]{2}) ?`;
+const LATITUDE = `(?:lat(?:itude)? ?[:=]? ?)?${DEGREES}°?(?: ?N)?`;
+const LONGITUDE = `(?:(?:lng|lon|long|longitude) ?[:=]? ?)?${DEGREES}°?(?: ?E)?`;
 
 /** In priority order: a link's pin precedes `@`, which is only the center of the viewport. */
 const DECIMAL_PATTERNS = [
-  new RegExp(`^\\(?${DEGREES}°?(?: ?N)?(?: ?, ?| )${DEGREES}°?(?: ?E)?\\)?$`, 'i'),
+  new RegExp(`^\\(?${LATITUDE}(?: ?, ?| )${LONGITUDE}\\)?$`, 'i'),
   new RegExp(`^.*!3d${DEGREES}!4d${DEGREES}`, 'i'),
   new RegExp(`[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${LINK_PAIR}`, 'i'),
   new RegExp(`(?:/place/|/search/|^geo:|[?&]ll=)${LINK_PAIR}`, 'i'),
+  new RegExp(`[?&]mlat=${DEGREES}&mlon=${DEGREES}`, 'i'),
+  // The last stop of a route is its destination.
+  new RegExp(`/${LINK_PAIR}(?:/@|/?$|/?\\?)`),
   new RegExp(`@${LINK_PAIR}`),
 ];
 const SEXAGESIMAL_PATTERN = new RegExp(`^${SEXAGESIMAL}N,? ?${SEXAGESIMAL}E$`, 'i');
@@ -32,7 +37,7 @@ function findCoordinates(input: string): Coordinates | null {
 
 /** Parses a latitude and longitude, as a maps app shows them or inside a maps link. */
 export function parseCoordinates(text: string): ParseResult<Coordinates> {
-  const input = normalizeInput(text).replace(/%(20|21|2c|3a|40)/gi, decodeURIComponent);
+  const input = normalizeInput(text).replace(/%(20|21|2b|2c|3a|40)/gi, decodeURIComponent);
   const point = findCoordinates(input);
   if (point === null) {
     const isLink = /https?:|goo\.gl/i.test(input);

@@ -1,15 +1,16 @@
 import isIdentityCard from 'validator/lib/isIdentityCard';
 
-import { normalizeIdentifier, normalizeInput } from './normalize';
+import { normalizeIdentifier, normalizeName } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 
 export const MAX_NAME_LENGTH = 100;
 
+/** Accepts a slash and a comma, because banks print names such as `Ravi Kumar, S/O Suresh`. */
 export function parseFullName(text: string): ParseResult<string> {
-  const name = normalizeInput(text);
+  const name = normalizeName(text);
   if (name === '') return rejectInput('field_required');
   if (name.length > MAX_NAME_LENGTH) return rejectInput('name_too_long');
-  const isValid = /^\p{L}[\p{L}\p{M} .॰'’-]*$/u.test(name);
+  const isValid = /^\p{L}(?:[\p{L}\p{M} .॰,/'’\u2010-\u2015-]|\u200c|\u200d)*$/u.test(name);
   return isValid ? acceptValue(name) : rejectInput('name_characters');
 }
 

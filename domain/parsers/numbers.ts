@@ -4,9 +4,9 @@ import { acceptValue, type ParseResult, rejectInput } from './parser';
 
 export const MAX_EST_MINUTES = 600;
 
-const CURRENCY_UNIT = '(?:₹|rupees?|rupaye|rs\\.?|inr|रुपये|रुपए|रु\\.?)';
+const CURRENCY_UNIT = '(?:₹|inr|rupees?|rup(?:a|ai|i)?y[ae]|rs\\.?|(?:रु|रू)(?:पये|पए|पया|[.॰])?)';
 const CURRENCY_PREFIX = new RegExp(`^(-?)${CURRENCY_UNIT} ?`, 'i');
-const CURRENCY_SUFFIX = new RegExp(` ?(?:${CURRENCY_UNIT}|/-)$`, 'i');
+const CURRENCY_SUFFIX = new RegExp(`(?: ?${CURRENCY_UNIT})?(?: ?/[-=])?(?: only)?$`, 'i');
 // A separator must group digits in the Indian or the Western way: "100,50" could mean 100.50.
 const AMOUNT = /^(-?)(\d+|\d{1,3}(?:[, ]\d{2,3})*[, ]\d{3})(?:\.(\d*))?$/;
 

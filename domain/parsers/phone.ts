@@ -1,7 +1,7 @@
 import isMobilePhone from 'validator/lib/isMobilePhone';
 
 import { CODE_LENGTH } from '../otp';
-import { normalizeIdentifier } from './normalize';
+import { normalizeIdentifier, normalizeInput } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 
 const COUNTRY_CODE = '+91';
@@ -23,9 +23,14 @@ export function addCountryCode(phone: string): string {
   return `${COUNTRY_CODE}${phone}`;
 }
 
-/** Parses a sign-in code or a proof code. */
+function isCode(text: string): boolean {
+  return text.length === CODE_LENGTH && /^\d+$/.test(text);
+}
+
+/** Parses a sign-in code or a proof code, alone or as the only code in a pasted SMS. */
 export function parseOtp(text: string): ParseResult<string> {
-  const code = normalizeIdentifier(text);
-  const isValid = code.length === CODE_LENGTH && /^\d+$/.test(code);
-  return isValid ? acceptValue(code) : rejectInput('code_format');
+  const input = normalizeInput(text);
+  const candidates = /\p{L}/u.test(input) ? input.split(/[ ,।]/) : [input];
+  const [code, otherCode] = new Set(candidates.map(normalizeIdentifier).filter(isCode));
+  return code && !otherCode ? acceptValue(code) : rejectInput('code_format');
 }
