@@ -1,7 +1,6 @@
 import type { CallableName, RequestOf, ResponseOf } from '@/domain/callables';
 import { AppError } from '@/domain/errors';
 import type { Role } from '@/domain/staff';
-import type { CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
 
 import { findDocument, getRef } from './firestore';
@@ -18,9 +17,17 @@ export interface CallerContext extends PublicContext {
   role: Role;
 }
 
+/** The parts of a `CallableRequest` that a handler reads. */
+export interface Call {
+  data: unknown;
+  auth?: { uid: string; token: Record<string, unknown> };
+  rawRequest: { get(headerName: string): string | undefined };
+}
+
 export type CallableHandler<Name extends CallableName> = (
-  call: CallableRequest<unknown>,
+  call: Call,
   services: BackendServices,
+  now?: Date,
 ) => Promise<ResponseOf<Name>>;
 
 interface CallableDefinition<Name extends CallableName, Request, Context> {
@@ -30,7 +37,7 @@ interface CallableDefinition<Name extends CallableName, Request, Context> {
 }
 
 /** Google's front end appends the peer's address. The client controls every earlier entry. */
-function getIpAddress({ rawRequest }: CallableRequest<unknown>): string {
+function getIpAddress({ rawRequest }: Call): string {
   return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'unknown';
 }
 
@@ -42,7 +49,7 @@ function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Reque
 }
 
 async function authorizeCaller(
-  { auth }: CallableRequest<unknown>,
+  { auth }: Call,
   roles: Role[],
 ): Promise<{ callerId: string; role: Role }> {
   if (!auth) throw new AppError('not_signed_in', 'the request has no valid ID token');
@@ -66,10 +73,10 @@ export function definePublicCallable<Name extends CallableName, Request>({
   schema,
   handle,
 }: CallableDefinition<Name, Request, PublicContext>): CallableHandler<Name> {
-  return async (call, services) =>
+  return async (call, services, now = new Date()) =>
     handle(parseRequest(schema, call.data), {
       services,
-      now: new Date(),
+      now,
       ipAddress: getIpAddress(call),
     });
 }
@@ -78,9 +85,9 @@ export function definePublicCallable<Name extends CallableName, Request>({
 export function defineCallable<Name extends CallableName, Request>(
   definition: CallableDefinition<Name, Request, CallerContext> & { roles: Role[] },
 ): CallableHandler<Name> {
-  return async (call, services) => {
+  return async (call, services, now = new Date()) => {
     const caller = await authorizeCaller(call, definition.roles);
-    const context = { ...caller, services, now: new Date(), ipAddress: getIpAddress(call) };
+    const context = { ...caller, services, now, ipAddress: getIpAddress(call) };
     return definition.handle(parseRequest(definition.schema, call.data), context);
   };
 }
