@@ -1,0 +1,4 @@
+declare module '*.tiles' {
+  const assetModule: number;
+  export default assetModule;
+}
