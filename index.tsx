@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { getReactNativePersistence } from 'firebase/auth';
+import type { ReactElement } from 'react';
+
+import { DeviceMapView } from '@/components/map/device-map-view';
+import { readConfig } from '@/lib/config';
+import { deviceServices } from '@/lib/device';
+import { push } from '@/lib/device/push';
+import { createFirebaseClient } from '@/lib/firebase';
+import type { Services } from '@/lib/services';
+
+import { AppRoot } from '@/app-root';
+
+const { firebaseOptions, operator } = readConfig();
+
+const services: Services = {
+  ...deviceServices,
+  firebase: createFirebaseClient(firebaseOptions, getReactNativePersistence(AsyncStorage)),
+  operator,
+  push,
+  MapView: DeviceMapView,
+};
+
+function App(): ReactElement {
+  return <AppRoot services={services} />;
+}
+
+registerRootComponent(App);
