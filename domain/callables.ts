@@ -67,7 +67,8 @@ export interface Callables {
   /** A worker sends neither field. A reviewer sends both. */
   requestDeletion: Callable<{ workerId?: string; reason?: string }>;
 
-  reviewWorker: Callable<{ workerId: string } & ReviewDecision>;
+  /** `submittedAt` names the submission that the reviewer saw. */
+  reviewWorker: Callable<{ workerId: string; submittedAt: IsoDateTime } & ReviewDecision>;
   setWorkerSuspension: Callable<{ workerId: string; isSuspended: boolean; reason: string }>;
   postTask: Callable<
     TaskDraft & { requestId: string; proofCode: string | null },

@@ -12,8 +12,6 @@ export const ERROR_CODES = [
   // Device
   'location_timeout',
   'location_unavailable',
-  'photo_failed',
-  'link_failed',
   // Input
   'field_required',
   'choice_required',

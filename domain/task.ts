@@ -126,3 +126,17 @@ export function isTaskActive({ status }: Task): boolean {
 export function isTaskCancellable(task: Task): boolean {
   return task.status === 'open' || isTaskActive(task);
 }
+
+/** After an `action` step, the worker may be carrying the customer's goods. */
+export function mayHoldGoods({ steps }: Task): boolean {
+  return steps.some((step) => step.kind === 'action' && step.doneAt !== null);
+}
+
+/** Returns the reason that staff gave for cancelling or rejecting `task`, or null. */
+export function getClosingReason(task: Task): string | null {
+  return task.cancellation?.reason ?? task.rejectReason;
+}
+
+export function getLastEventTime(task: Task): Date {
+  return task.closedAt ?? task.submittedAt ?? task.acceptedAt ?? task.createdAt;
+}

@@ -111,3 +111,18 @@ export function isIdleOffline({ online, idleOfflineAt, lastLocation }: Worker): 
   if (online || idleOfflineAt === null || lastLocation === null) return false;
   return idleOfflineAt > lastLocation.at;
 }
+
+export type AccountState = WorkerStatus | 'deleting';
+
+export function getAccountState(worker: Worker): AccountState {
+  return worker.deletionRequestedAt === null ? worker.status : 'deleting';
+}
+
+/** Returns the reason for the current rejection or suspension of `worker`, or null. */
+export function getStatusReason({
+  status,
+  rejectReason,
+  suspensionHistory,
+}: Worker): string | null {
+  return status === 'suspended' ? (suspensionHistory.at(-1)?.reason ?? null) : rejectReason;
+}

@@ -10,7 +10,7 @@ import type { CalendarDate } from '@/domain/time';
 
 export type Unsubscribe = () => void;
 
-/** `undetermined` means that the system prompt has not been answered yet. */
+/** `undetermined` means that the system prompt can still be shown. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface PermissionService {

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Text, View } from 'react-native';
+import { Text, type TextStyle, View } from 'react-native';
 
+import { getFontStyle } from '@/lib/fonts';
 import { TILE_INDEX } from '@/lib/map/tile-archive';
 import { fitViewport, getScaleBar, type Size, type Viewport } from '@/lib/map/viewport';
 import type { MapViewProps } from '@/lib/services';
@@ -15,15 +16,25 @@ interface Props extends MapViewProps {
 /** Larger text would take the height that the pins need. */
 const MAX_LEGEND_FONT_SCALE = 1.3;
 
+function LegendText({ text, style }: { text: string; style?: TextStyle }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
+      style={[getFontStyle('caption', text), styles.text, style]}
+    >
+      {text}
+    </Text>
+  );
+}
+
 function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
   const styles = useStyles();
   const { meters, widthDp } = getScaleBar(viewport);
   return (
     <>
       <View style={[styles.scaleBar, { width: widthDp }]} />
-      <Text maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE} style={styles.text}>
-        {meters < 1000 ? `${meters} m` : `${meters / 1000} km`}
-      </Text>
+      <LegendText text={meters < 1000 ? `${meters} m` : `${meters / 1000} km`} />
     </>
   );
 }
@@ -44,12 +55,7 @@ export function MapFrame({ pickup, drop, renderMap }: Props): ReactElement {
       {/* An overlay would cover the logo that the map SDKs' terms require to stay visible. */}
       <View style={styles.legend}>
         {viewport && <ScaleBar viewport={viewport} />}
-        <Text
-          maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
-          style={[styles.text, styles.attribution]}
-        >
-          {TILE_INDEX.attribution}
-        </Text>
+        <LegendText text={TILE_INDEX.attribution} style={styles.attribution} />
       </View>
     </View>
   );

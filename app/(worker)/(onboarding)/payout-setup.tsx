@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
+import { RejectionNotice } from '@/components/onboarding/rejection-notice';
+import { Button } from '@/components/ui/button';
+import { DiscardGuard } from '@/components/ui/discard-guard';
+import { Column } from '@/components/ui/layout';
+import { NetworkButton } from '@/components/ui/network-button';
+import { PageHeading } from '@/components/ui/section';
+import { PayoutFields, usePayoutForm } from '@/components/wallet/payout-form';
+import { PayoutMethodCard } from '@/components/wallet/payout-method-card';
+import { useWorker } from '@/context/worker-session';
+
+export default function PayoutSetupScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { payoutMethodId } = useWorker();
+  const [isEditing, setIsEditing] = useState(payoutMethodId === null);
+
+  function openNextStep(): void {
+    setIsEditing(false);
+    router.navigate('/verification');
+  }
+
+  const { control, isDirty, saveMethod, submitForm } = usePayoutForm(openNextStep);
+
+  return (
+    <OnboardingScreen
+      stepNumber={2}
+      error={saveMethod.error}
+      footer={
+        <NetworkButton
+          label={t('common.continue')}
+          isLoading={saveMethod.isPending}
+          onPress={isEditing ? submitForm : openNextStep}
+        />
+      }
+    >
+      <PageHeading title={t('payout.setupTitle')} description={t('payout.ownAccount')} />
+      <RejectionNotice />
+      {isEditing || payoutMethodId === null ? (
+        <PayoutFields control={control} />
+      ) : (
+        <Column gap="cards">
+          <PayoutMethodCard methodId={payoutMethodId} />
+          <Button
+            variant="secondary"
+            label={t('payout.change')}
+            onPress={() => setIsEditing(true)}
+          />
+        </Column>
+      )}
+      <DiscardGuard hasInput={isDirty} />
+    </OnboardingScreen>
+  );
+}

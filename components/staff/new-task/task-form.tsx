@@ -1,0 +1,63 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { StepBar } from '@/components/ui/app-bar';
+import { Button } from '@/components/ui/button';
+import { DiscardGuard } from '@/components/ui/discard-guard';
+import { Screen } from '@/components/ui/screen';
+import { PageHeading } from '@/components/ui/section';
+import type { RequestOf } from '@/domain/callables';
+import { generateProofCode } from '@/lib/proof-code';
+import { goBack } from '@/lib/routes';
+
+import { LocationFields } from './location-fields';
+import { ReviewScreen } from './review-screen';
+import { parseTaskValues, type TaskValues } from './task-values';
+import { TermsFields } from './terms-fields';
+
+const STEP_COUNT = 3;
+
+function createRequest(values: TaskValues): RequestOf<'postTask'> {
+  const proofCode = values.proofType === 'code' ? generateProofCode() : null;
+  return { ...parseTaskValues(values), proofCode, requestId: randomUUID() };
+}
+
+/** Three steps on one route. Going back, by any means, returns to the previous step. */
+export function TaskForm({ defaultValues }: { defaultValues: TaskValues }): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues });
+  const { isDirty } = useFormState({ control: form.control });
+  const [page, setPage] = useState<'location' | 'terms'>('location');
+  const [request, setRequest] = useState<RequestOf<'postTask'> | null>(null);
+  usePreventRemove(page === 'terms' && request === null, () => setPage('location'));
+
+  if (request !== null) {
+    return (
+      <ReviewScreen
+        request={request}
+        header={<StepBar stepNumber={STEP_COUNT} stepCount={STEP_COUNT} onBack={goBack} />}
+        onBack={() => setRequest(null)}
+      />
+    );
+  }
+
+  const isFirstPage = page === 'location';
+  // `handleSubmit` validates only the fields that are mounted.
+  const submitPage = form.handleSubmit((values) =>
+    isFirstPage ? setPage('terms') : setRequest(createRequest(values)),
+  );
+  return (
+    <Screen
+      key={page}
+      header={<StepBar stepNumber={isFirstPage ? 1 : 2} stepCount={STEP_COUNT} onBack={goBack} />}
+      footer={<Button label={t('common.continue')} onPress={submitPage} />}
+    >
+      <PageHeading title={t(`newTask.${page}Title`)} description={t(`newTask.${page}Text`)} />
+      <FormProvider {...form}>{isFirstPage ? <LocationFields /> : <TermsFields />}</FormProvider>
+      <DiscardGuard hasInput={isFirstPage && isDirty} />
+    </Screen>
+  );
+}

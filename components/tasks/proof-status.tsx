@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import { useIsConnected } from '@/context/network';
+import type { TaskProgress } from '@/lib/outbox/task-progress';
+
+/** Reports a proof that is not yet answered, or a code that was wrong. */
+export function ProofStatus({
+  progress: { unsentProof, remainingAttemptCount },
+}: {
+  progress: TaskProgress;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  if (unsentProof !== null) {
+    return (
+      <Notice
+        tone="info"
+        icon="upload"
+        text={t(`active.${isConnected ? 'sending' : 'saved'}.${unsentProof}`)}
+      />
+    );
+  }
+  if (remainingAttemptCount === null) return null;
+  return <Notice tone="danger" text={t('active.wrongCode', { remainingAttemptCount })} />;
+}

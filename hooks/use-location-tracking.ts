@@ -1,0 +1,60 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useIsConnected } from '@/context/network';
+import { useServices } from '@/context/services';
+import { useWorker } from '@/context/worker-session';
+import { SECOND_MS } from '@/domain/time';
+import { createLocationUpdate } from '@/lib/api/workers';
+import { requestPosition } from '@/lib/location';
+
+import { useLocationAccess } from './use-location-access';
+import { useUpdateWorker } from './use-update-worker';
+
+const UPDATE_INTERVAL_MS = 60 * SECOND_MS;
+const UPDATE_DISTANCE_METERS = 200;
+
+function useIsTracking(): boolean {
+  const { online } = useWorker();
+  const isConnected = useIsConnected();
+  const locationAccess = useLocationAccess();
+  return online && isConnected && locationAccess === 'granted';
+}
+
+/** Stores an online worker's location every 60 s. Returns the error of the last attempt, or null. */
+export function usePeriodicLocation(): Error | null {
+  const { location } = useServices();
+  const isTracking = useIsTracking();
+  const { mutate: updateWorker } = useUpdateWorker();
+
+  const { error } = useQuery({
+    queryKey: ['position'],
+    enabled: isTracking,
+    refetchInterval: UPDATE_INTERVAL_MS,
+    async queryFn({ signal }) {
+      const position = await requestPosition(location);
+      if (!signal.aborted) updateWorker({ lastLocation: createLocationUpdate(position) });
+      return position;
+    },
+  });
+  return isTracking ? error : null;
+}
+
+/** Stores an online worker's location every 60 s and after 200 m, while the app is in use. */
+export function useLocationTracking(): void {
+  const { location } = useServices();
+  const isTracking = useIsTracking();
+  const { mutate: updateWorker } = useUpdateWorker();
+  usePeriodicLocation();
+
+  useEffect(() => {
+    if (!isTracking) return;
+    const subscription = location
+      .watchPosition(UPDATE_DISTANCE_METERS, (position) =>
+        updateWorker({ lastLocation: createLocationUpdate(position) }),
+      )
+      // The periodic request fails for the same cause, and Home shows its error.
+      .catch(() => null);
+    return () => void subscription.then((unsubscribe) => unsubscribe?.());
+  }, [isTracking, location, updateWorker]);
+}

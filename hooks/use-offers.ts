@@ -1,0 +1,47 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useWorker } from '@/context/worker-session';
+import { type Offer, sortOffers } from '@/domain/matching';
+import { createFirstItemListener, createListListener } from '@/lib/api/listeners';
+import { queryOffer, queryOffers } from '@/lib/api/offers';
+import { getSkippedTaskIds } from '@/lib/outbox/task-progress';
+
+import type { QueryState } from './query-state';
+import { useListener } from './use-listener';
+import { useOutboxState } from './use-outbox';
+
+/** The server removes an expired offer up to a minute late. This renders once per expiry. */
+function useUnexpiredOffers(offers: Offer[]): Offer[] {
+  const [nowMs, setNowMs] = useState(Date.now);
+  const unexpiredOffers = offers.filter(({ expiresAt }) => expiresAt.getTime() > nowMs);
+  const nextExpiryMs = Math.min(...unexpiredOffers.map(({ expiresAt }) => expiresAt.getTime()));
+
+  useEffect(() => {
+    if (nextExpiryMs === Infinity) return;
+    const updateNow = (): void => setNowMs(Date.now());
+    const timer = setTimeout(updateNow, nextExpiryMs - Date.now());
+    const unsubscribe = focusManager.subscribe(updateNow);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [nextExpiryMs, nowMs]);
+
+  return unexpiredOffers;
+}
+
+/** Returns the worker's offers by pay per minute, without those whose skip is still unsent. */
+export function useOffers(): QueryState<Offer[]> {
+  const offersQuery = useListener(createListListener(queryOffers(useWorker().id)));
+  const skippedTaskIds = getSkippedTaskIds(useOutboxState());
+  const offers = useUnexpiredOffers(offersQuery.data ?? []).filter(
+    ({ taskId }) => !skippedTaskIds.includes(taskId),
+  );
+  return { ...offersQuery, data: offersQuery.data && sortOffers(offers) };
+}
+
+/** `data` is null when the task is not offered to the worker. */
+export function useOffer(taskId: string): QueryState<Offer | null> {
+  return useListener(createFirstItemListener(queryOffer(useWorker().id, taskId)));
+}

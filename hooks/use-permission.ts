@@ -1,0 +1,22 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useServices } from '@/context/services';
+import type { PermissionStatus } from '@/lib/services';
+
+export interface Permission {
+  /** Undefined until the first read. It is read again on return from the system settings. */
+  status: PermissionStatus | undefined;
+  requestPermission(): void;
+}
+
+export function usePermission(serviceName: 'location' | 'camera' | 'push'): Permission {
+  const service = useServices()[serviceName];
+  const queryClient = useQueryClient();
+  const queryKey = ['permission', serviceName];
+  const { data: status } = useQuery({ queryKey, queryFn: () => service.getPermission() });
+  const { mutate } = useMutation({
+    mutationFn: () => service.requestPermission(),
+    onSuccess: (newStatus) => queryClient.setQueryData(queryKey, newStatus),
+  });
+  return { status, requestPermission: mutate };
+}

@@ -1,0 +1,114 @@
+/**
+ * Until a listener has heard from the server, Firestore answers from an empty in-memory cache and
+ * reports existing documents as missing. These listeners emit nothing before that first answer.
+ */
+import { doc, type Firestore, limit, onSnapshot, type Query, query } from 'firebase/firestore';
+
+import type { ClientCollections } from '@/domain/collections';
+import { AppError } from '@/domain/errors';
+
+import type { Unsubscribe } from '../services';
+import { getCollection } from './firestore';
+
+export interface Listener<T> {
+  /** Identifies the data in the query cache. */
+  key: unknown[];
+  subscribe(
+    firestore: Firestore,
+    onData: (data: T) => void,
+    onError: (error: Error) => void,
+  ): Unsubscribe;
+}
+
+export interface ListQuery<T> {
+  key: unknown[];
+  build(firestore: Firestore): Query<T>;
+}
+
+export interface Page<T> {
+  items: T[];
+  hasMore: boolean;
+}
+
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
+function createOfflineError(): AppError {
+  return new AppError('network_unavailable', 'Firestore answered from its cache with no documents');
+}
+
+export function createDocumentListener<Name extends keyof ClientCollections>(
+  name: Name,
+  id: string,
+): Listener<ClientCollections[Name] | null> {
+  return {
+    key: [name, id],
+    subscribe(firestore, onData, onError) {
+      let hasSynced = false;
+      return onSnapshot(doc(getCollection(firestore, name), id), LISTEN_OPTIONS, {
+        error: onError,
+        next(snapshot) {
+          hasSynced ||= !snapshot.metadata.fromCache;
+          if (hasSynced) onData(snapshot.data() ?? null);
+          else if (!snapshot.exists()) onError(createOfflineError());
+        },
+      });
+    },
+  };
+}
+
+/** An unchanged document keeps its object identity, so that its row is not rendered again. */
+export function createListListener<T>({ key, build }: ListQuery<T>): Listener<T[]> {
+  return {
+    key,
+    subscribe(firestore, onData, onError) {
+      let hasSynced = false;
+      let documents = new Map<string, T>();
+      return onSnapshot(build(firestore), LISTEN_OPTIONS, {
+        error: onError,
+        next(snapshot) {
+          snapshot.docChanges().forEach((change) => documents.delete(change.doc.id));
+          documents = new Map(
+            snapshot.docs.map((document) => [
+              document.id,
+              documents.get(document.id) ?? document.data(),
+            ]),
+          );
+          hasSynced ||= !snapshot.metadata.fromCache;
+          if (hasSynced) onData([...documents.values()]);
+          else if (snapshot.empty) onError(createOfflineError());
+        },
+      });
+    },
+  };
+}
+
+export function createPageListener<T>(
+  { key, build }: ListQuery<T>,
+  itemLimit: number,
+): Listener<Page<T>> {
+  const listener = createListListener({
+    key,
+    build: (firestore) => query(build(firestore), limit(itemLimit)),
+  });
+  return {
+    key: [...key, itemLimit],
+    subscribe: (firestore, onData, onError) =>
+      listener.subscribe(
+        firestore,
+        (items) => onData({ items, hasMore: items.length === itemLimit }),
+        onError,
+      ),
+  };
+}
+
+export function createFirstItemListener<T>(listQuery: ListQuery<T>): Listener<T | null> {
+  return {
+    key: [...listQuery.key, 'first'],
+    subscribe: (firestore, onData, onError) =>
+      createPageListener(listQuery, 1).subscribe(
+        firestore,
+        ({ items }) => onData(items[0] ?? null),
+        onError,
+      ),
+  };
+}

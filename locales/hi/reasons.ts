@@ -1,0 +1,31 @@
+import type { reasonsTexts as english } from '../en/reasons';
+
+export const reasonsTexts: typeof english = {
+  reasons: {
+    id_blurry: 'ID की फ़ोटो धुंधली है',
+    selfie_mismatch: 'सेल्फ़ी ID से नहीं मिलती',
+    name_mismatch: 'नाम नहीं मिलता',
+    id_already_used: 'यह ID दूसरे अकाउंट में लगी है',
+    photo_unclear: 'फ़ोटो साफ़ नहीं है',
+    wrong_location: 'जगह ग़लत है',
+    work_not_done: 'काम नहीं हुआ',
+    customer_cancelled: 'ग्राहक ने कैंसल किया',
+    posted_by_mistake: 'ग़लती से डाला गया था',
+    location_unsafe: 'जगह सुरक्षित नहीं है',
+    false_proof: 'झूठा सबूत',
+    customer_complaint: 'ग्राहक की शिकायत',
+    goods_not_returned: 'सामान नहीं लौटाया',
+    complaint_resolved: 'शिकायत सुलझ गई',
+    suspended_by_mistake: 'ग़लती से रोक लगी थी',
+    cancelled_after_start: 'निकलने के बाद काम कैंसल हुआ',
+    extra_waiting: 'तय समय से ज़्यादा इंतज़ार',
+    dispute_settled: 'विवाद सुलझाया गया',
+    account_invalid: 'खाता या UPI ID सही नहीं है',
+    payee_name_mismatch: 'खाता किसी और के नाम पर है',
+    bank_returned: 'बैंक ने पैसे लौटा दिए',
+    reviewer_unavailable: 'रिव्यूअर मौजूद नहीं है',
+    locked_by_mistake: 'ग़लती से लॉक हुआ',
+    requested_by_phone: 'वर्कर ने फ़ोन पर कहा',
+    requested_by_email: 'वर्कर ने ईमेल से कहा',
+  },
+};

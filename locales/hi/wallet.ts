@@ -1,0 +1,71 @@
+import type { walletTexts as english } from '../en/wallet';
+
+export const walletTexts: typeof english = {
+  wallet: {
+    balance: 'बैलेंस',
+    pending: 'जाँच में: {{amount}}',
+    thisWeek: 'इस हफ़्ते की कमाई',
+    today: 'आज',
+    ledger: 'लेन-देन',
+    empty: 'कोई काम पूरा करें, कमाई यहाँ दिखेगी।',
+    trackWithdrawal: 'देखें पैसे कहाँ पहुँचे',
+  },
+  ledgerKinds: {
+    task_earning: 'काम की कमाई',
+    withdrawal: 'निकाले गए पैसे',
+    reversal: 'पैसे वापस आए',
+    adjustment: 'अलग से मिले पैसे',
+  },
+  withdraw: {
+    title: 'पैसे निकालें',
+    amount: 'रकम',
+    amountHint: '{{minWithdrawal}} से लेकर आपके बैलेंस तक',
+    all: 'पूरे पैसे निकालें',
+    sendTo: 'यहाँ जाएँगे',
+    confirmTitle: '{{amount}} निकालें?',
+    confirm: 'हाँ, निकालें',
+  },
+  withdrawal: {
+    processing: {
+      tag: 'रास्ते में',
+      title: '{{amount}} रास्ते में हैं',
+      text: 'पैसे {{payoutTime}} आपके खाते में पहुँच जाएँगे।',
+    },
+    paid: {
+      tag: 'भेज दिए',
+      title: '{{amount}} भेज दिए गए',
+      text: 'नीचे दिए रेफ़रेंस से आपका बैंक इसका पता लगा सकता है।',
+    },
+    failed: {
+      tag: 'नहीं गए',
+      title: 'पैसे खाते में नहीं जा सके',
+      text: '{{amount}} आपके वॉलेट में वापस आ गए हैं।',
+    },
+    reference: 'बैंक रेफ़रेंस',
+    requestedAt: 'कब माँगे',
+    remark: 'ट्रांसफ़र का रिमार्क',
+    backToWallet: 'वॉलेट पर जाएँ',
+  },
+  payoutKinds: {
+    upi: 'UPI',
+    bank: 'बैंक खाता',
+  },
+  payout: {
+    title: 'पैसे पाने का खाता',
+    setupTitle: 'आपकी कमाई कहाँ भेजें?',
+    ownAccount: 'अपने ही नाम का खाता दें।',
+    current: 'आपकी कमाई यहाँ जाती है',
+    change: 'खाता बदलें',
+    lockedByWithdrawal: 'निकाले हुए पैसे पहुँचने के बाद आप इसे बदल सकेंगे।',
+    kind: 'पैसे कैसे लेंगे',
+    upiId: 'UPI ID',
+    upiIdHint: 'आपके पेमेंट ऐप में मिलेगी, जैसे 9876543210@ybl',
+    accountNumber: 'खाता नंबर',
+    repeatAccountNumber: 'खाता नंबर दोबारा',
+    ifsc: 'IFSC कोड',
+    ifscHint: 'पासबुक या चेकबुक पर छपा होता है',
+    holderName: 'खाता किसके नाम पर है',
+    holderNameHint: 'जो नाम पासबुक पर है',
+    accountEnding: 'खाता ••{{last4}}',
+  },
+};

@@ -1,0 +1,31 @@
+import type { reasonsTexts as english } from '../en/reasons';
+
+export const reasonsTexts: typeof english = {
+  reasons: {
+    id_blurry: 'ID ki photo dhundhli hai',
+    selfie_mismatch: 'Selfie ID se nahi milti',
+    name_mismatch: 'Naam match nahi karta',
+    id_already_used: 'Yeh ID doosre account mein lagi hai',
+    photo_unclear: 'Photo saaf nahi hai',
+    wrong_location: 'Jagah galat hai',
+    work_not_done: 'Kaam nahi hua',
+    customer_cancelled: 'Customer ne cancel kiya',
+    posted_by_mistake: 'Galti se daala gaya tha',
+    location_unsafe: 'Jagah safe nahi hai',
+    false_proof: 'Jhootha proof',
+    customer_complaint: 'Customer ki shikayat',
+    goods_not_returned: 'Saaman nahi lautaya',
+    complaint_resolved: 'Shikayat sulajh gayi',
+    suspended_by_mistake: 'Galti se suspend hua tha',
+    cancelled_after_start: 'Nikalne ke baad task cancel hua',
+    extra_waiting: 'Tay time se zyada intezaar',
+    dispute_settled: 'Dispute suljhaya gaya',
+    account_invalid: 'Account ya UPI ID sahi nahi hai',
+    payee_name_mismatch: 'Account kisi aur ke naam par hai',
+    bank_returned: 'Bank ne paise lauta diye',
+    reviewer_unavailable: 'Reviewer maujood nahi hai',
+    locked_by_mistake: 'Galti se lock hua',
+    requested_by_phone: 'Worker ne phone par kaha',
+    requested_by_email: 'Worker ne email se kaha',
+  },
+};

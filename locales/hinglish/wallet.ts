@@ -1,0 +1,71 @@
+import type { walletTexts as english } from '../en/wallet';
+
+export const walletTexts: typeof english = {
+  wallet: {
+    balance: 'Balance',
+    pending: 'Pending: {{amount}}',
+    thisWeek: 'Is hafte ki kamai',
+    today: 'Aaj',
+    ledger: 'Len-den',
+    empty: 'Koi task poora karein, kamai yahan dikhegi.',
+    trackWithdrawal: 'Dekhein paise kahan pahunche',
+  },
+  ledgerKinds: {
+    task_earning: 'Task ki kamai',
+    withdrawal: 'Nikaale gaye paise',
+    reversal: 'Paise wapas aaye',
+    adjustment: 'Extra paise',
+  },
+  withdraw: {
+    title: 'Paise nikaalein',
+    amount: 'Amount',
+    amountHint: '{{minWithdrawal}} se lekar aapke balance tak',
+    all: 'Poore paise nikaalein',
+    sendTo: 'Yahan jayenge',
+    confirmTitle: '{{amount}} nikaalein?',
+    confirm: 'Haan, nikaalein',
+  },
+  withdrawal: {
+    processing: {
+      tag: 'Raaste mein',
+      title: '{{amount}} raaste mein hain',
+      text: 'Paise {{payoutTime}} aapke account mein pahunch jayenge.',
+    },
+    paid: {
+      tag: 'Bhej diye',
+      title: '{{amount}} bhej diye gaye',
+      text: 'Neeche diye reference se aapka bank iska pata laga sakta hai.',
+    },
+    failed: {
+      tag: 'Fail hua',
+      title: 'Paise account mein nahi ja sake',
+      text: '{{amount}} aapke wallet mein wapas aa gaye hain.',
+    },
+    reference: 'Bank reference',
+    requestedAt: 'Kab maange',
+    remark: 'Transfer remark',
+    backToWallet: 'Wallet par jayein',
+  },
+  payoutKinds: {
+    upi: 'UPI',
+    bank: 'Bank account',
+  },
+  payout: {
+    title: 'Paise paane ka account',
+    setupTitle: 'Aapki kamai kahan bhejein?',
+    ownAccount: 'Apne hi naam ka account dein.',
+    current: 'Aapki kamai yahan jaati hai',
+    change: 'Account badlein',
+    lockedByWithdrawal: 'Nikaale hue paise pahunchne ke baad aap ise badal sakenge.',
+    kind: 'Paise kaise lenge',
+    upiId: 'UPI ID',
+    upiIdHint: 'Aapke payment app mein milegi, jaise 9876543210@ybl',
+    accountNumber: 'Account number',
+    repeatAccountNumber: 'Account number dobara',
+    ifsc: 'IFSC code',
+    ifscHint: 'Passbook ya cheque book par chhapa hota hai',
+    holderName: 'Account kiske naam par hai',
+    holderNameHint: 'Jo naam passbook par hai',
+    accountEnding: 'Account ••{{last4}}',
+  },
+};
