@@ -105,7 +105,12 @@ async function verifyWorker() {
     selfieKey: await uploadJpeg(SELFIE_BASE64),
     consentedAt: new Date().toISOString(),
   });
-  await reviewer.callFunction('reviewWorker', { workerId: worker.id, decision: 'approve' });
+  const { submittedAt } = (await readAsUser(reviewer, `verifications/${worker.id}`))!;
+  await reviewer.callFunction('reviewWorker', {
+    workerId: worker.id,
+    submittedAt: submittedAt.toDate().toISOString(),
+    decision: 'approve',
+  });
 }
 
 async function completeTask(payPaise) {

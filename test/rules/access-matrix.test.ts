@@ -14,9 +14,8 @@ import {
 
 import { getDecision, RULES, setUpRulesEnvironment } from './environment';
 
-const { clients, seedDocuments } = setUpRulesEnvironment();
+const { clients, findAllowedUsers, seedDocuments } = setUpRulesEnvironment();
 
-const USERS = ['signedOut', 'owner', 'otherWorker', 'reviewer', 'revokedReviewer'];
 const OWNER_AND_REVIEWER = ['owner', 'reviewer'];
 const OWNED_BY_ID = { get: OWNER_AND_REVIEWER, listAll: ['reviewer'], listByOwner: ['reviewer'] };
 const OWNED_BY_FIELD = { ...OWNED_BY_ID, listByOwner: OWNER_AND_REVIEWER };
@@ -42,6 +41,7 @@ const ACCESS = {
   otpChallenges: {},
   rateLimits: {},
   revokedReviewers: {},
+  taskAnnouncements: {},
   taskSecrets: {},
   uploads: {},
   undeclaredCollection: {},
@@ -78,11 +78,6 @@ const OPERATIONS = {
   update: (client, path) => updateDoc(doc(client, path, 'worker-1'), { language: 'hi' }),
   delete: (client, path) => deleteDoc(doc(client, path, 'worker-1')),
 };
-
-async function findAllowedUsers(sendRequest) {
-  const decisions = await Promise.all(USERS.map((user) => getDecision(sendRequest(clients[user]))));
-  return USERS.filter((_user, index) => decisions[index] === 'allowed');
-}
 
 beforeAll(() =>
   seedDocuments({

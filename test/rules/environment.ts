@@ -6,6 +6,9 @@ import { doc, setLogLevel, writeBatch } from 'firebase/firestore';
 import { EMULATOR_HOST, PORTS } from '@/test/support/environment';
 
 export const RULES = readFileSync('firestore.rules', 'utf8');
+export const RULES_PROJECT_ID = 'demo-paaskaam-rules';
+
+const USERS = ['signedOut', 'owner', 'otherWorker', 'reviewer', 'revokedReviewer'];
 
 /**
  * Registers the hooks of a rules test file. `clients` holds one Firestore client per kind of user.
@@ -27,11 +30,18 @@ export function setUpRulesEnvironment() {
     });
   }
 
+  async function findAllowedUsers(sendRequest) {
+    const decisions = await Promise.all(
+      USERS.map((user) => getDecision(sendRequest(clients[user]))),
+    );
+    return USERS.filter((_user, index) => decisions[index] === 'allowed');
+  }
+
   beforeAll(async () => {
     // The SDK logs each denied write.
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
-      projectId: 'demo-paaskaam-rules',
+      projectId: RULES_PROJECT_ID,
       firestore: { rules: RULES, host: EMULATOR_HOST, port: PORTS.firestore },
     });
     await environment.clearFirestore();
@@ -50,7 +60,7 @@ export function setUpRulesEnvironment() {
 
   afterAll(() => environment.cleanup());
 
-  return { clients, seedDocuments };
+  return { clients, findAllowedUsers, seedDocuments };
 }
 
 /** Resolves to the rules' decision on `request`. Any other failure is rethrown. */

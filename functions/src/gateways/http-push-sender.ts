@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { PUSH_CHANNEL_ID } from '@/domain/push';
+import { z } from 'zod';
 
 import type { PushSender } from '../services';
 import { findUnknownPlaceholders, requestTemplateSchema } from './request-template';
