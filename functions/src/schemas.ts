@@ -10,7 +10,12 @@ export function createParsedSchema<T>(parser: Parser<T>): z.ZodType<T, string> {
 /** An ID becomes a path segment: it has no slash, and Firestore reserves a leading `__`. */
 export const idSchema = z.string().regex(/^[A-Za-z\d][\w-]{0,199}$/);
 
-export const dateTimeSchema = z.iso.datetime().transform((text) => new Date(text));
+const MIN_FIRESTORE_DATE = new Date('0001-01-01T00:00:00Z');
+
+export const dateTimeSchema = z.iso
+  .datetime()
+  .transform((text) => new Date(text))
+  .pipe(z.date().min(MIN_FIRESTORE_DATE));
 export const languageSchema = z.enum(LANGUAGES).default('en');
 export const shortTextSchema = createParsedSchema(parseShortText);
 

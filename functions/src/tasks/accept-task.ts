@@ -30,8 +30,9 @@ function assignIfEligible(
     if (task?.assignedWorkerId === callerId) return 'accepted';
 
     const errorCode = getAcceptError(worker);
-    if (errorCode)
+    if (errorCode) {
       throw new AppError(errorCode, `worker ${callerId} cannot accept a task: ${errorCode}`);
+    }
     if (!task || !matchOffer({ worker, task, hasSkipped: skip !== null, now })) return 'taken';
 
     writeTask(transaction, assignTask(task, callerId, now));

@@ -58,8 +58,9 @@ async function checkCode(
     : [...secret.wrongRequestIds, requestId];
   const remainingAttemptCount = MAX_CODE_ATTEMPTS - wrongRequestIds.length;
   // The app offers no further attempt on a cancelled task.
-  if (remainingAttemptCount === 0 || task.status === 'cancelled')
+  if (remainingAttemptCount === 0 || task.status === 'cancelled') {
     return { isFinal: true, flag: 'wrong_code' };
+  }
 
   transaction.update(secretRef, { wrongRequestIds });
   return { isFinal: false, remainingAttemptCount };

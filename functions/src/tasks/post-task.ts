@@ -9,7 +9,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { findDocument, getRef, runTransaction } from '../firestore';
 import { computeSha256, deriveDocumentId } from '../hashing';
 import { coordinatesSchema, createParsedSchema, idSchema, shortTextSchema } from '../schemas';
 import type { SmsGateway } from '../services';
@@ -81,13 +81,14 @@ export const postTask = defineCallable({
 
     const taskId = deriveDocumentId(callerId, requestId);
     const task = createOpenTask(draft, { id: taskId, createdBy: callerId, createdAt: now });
-    const isFirstRequest = await storeTask(task, proofCode);
+    if (!(await storeTask(task, proofCode))) {
+      const secret = await findDocument(getRef('taskSecrets', taskId));
+      return { taskId, smsStatus: secret?.smsStatus ?? 'not_required' };
+    }
 
-    if (proofCode === null || draft.recipientPhone === null)
-      return { taskId, smsStatus: 'not_required' };
-    const smsStatus = isFirstRequest
-      ? await sendProofCode(services.smsGateway, taskId, draft.recipientPhone, proofCode)
-      : (await readDocument(getRef('taskSecrets', taskId))).smsStatus;
+    const { recipientPhone } = draft;
+    if (proofCode === null || recipientPhone === null) return { taskId, smsStatus: 'not_required' };
+    const smsStatus = await sendProofCode(services.smsGateway, taskId, recipientPhone, proofCode);
     return { taskId, smsStatus };
   },
 });

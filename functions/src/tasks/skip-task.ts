@@ -17,22 +17,18 @@ import { dateTimeSchema, idSchema } from '../schemas';
 import { clearActiveTask, getSkipRef, writeTask } from './task-documents';
 import { openServerTicket } from '../support/server-tickets';
 
-function releaseTask(transaction: Transaction, task: Task, workerId: string, now: Date): void {
+function releaseTask(transaction: Transaction, task: Task, workerId: string): void {
   writeTask(transaction, reopenTask(task));
   clearActiveTask(transaction, workerId);
   if (task.proofType === 'code') {
     transaction.update(getRef('taskSecrets', task.id), { wrongRequestIds: [] });
   }
+}
 
-  const mayHoldGoods = task.steps.some((step) => step.kind === 'action' && step.doneAt !== null);
-  if (mayHoldGoods) {
-    openServerTicket(transaction, {
-      topic: 'skip_after_action',
-      workerId,
-      taskId: task.id,
-      createdAt: now,
-    });
-  }
+/** A skip that was queued offline can arrive after staff cancelled the task. */
+function mayHoldGoods(task: Task): boolean {
+  const isUnfinished = isTaskActive(task) || task.status === 'cancelled';
+  return isUnfinished && task.steps.some((step) => step.kind === 'action' && step.doneAt !== null);
 }
 
 export const skipTask = defineCallable({
@@ -68,9 +64,19 @@ export const skipTask = defineCallable({
         taskExpiresAt: task.expiresAt,
       });
       transaction.delete(getOffersCollection(workerId).doc(taskId));
-      if (wasAccepted && isTaskActive(task)) releaseTask(transaction, task, workerId, now);
-      if (reason === 'unsafe')
+      if (wasAccepted && isTaskActive(task)) releaseTask(transaction, task, workerId);
+      if (wasAccepted && mayHoldGoods(task)) {
+        openServerTicket(transaction, {
+          topic: 'skip_after_action',
+          workerId,
+          taskId,
+          createdAt: now,
+        });
+      }
+      // A late skip of a task that another worker holds leaves that task unchanged.
+      if (reason === 'unsafe' && (wasAccepted || task.assignedWorkerId === null)) {
         transaction.update(taskRef, { unsafeSkipCount: task.unsafeSkipCount + 1 });
+      }
     });
     return null;
   },

@@ -81,8 +81,9 @@ async function storeProof(
   }
 
   const result = await checkEvidence(transaction, task, submission);
-  if (!result.isFinal)
+  if (!result.isFinal) {
     return { status: 'wrong_code', remainingAttemptCount: result.remainingAttemptCount };
+  }
 
   transaction.create(proofRef, createProof(task, submission, result.flag));
   if (task.status === 'cancelled') {
