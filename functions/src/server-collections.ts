@@ -41,6 +41,8 @@ export interface ServerCollections {
   otpChallenges: OtpChallenge;
   rateLimits: RateLimitWindow;
   taskSecrets: TaskSecret;
+  /** One document per task whose `task_nearby` pushes were attempted. */
+  taskAnnouncements: { expiresAt: Date };
   uploads: Upload;
   media: { bytes: Buffer };
   idNumberHashes: { hash: string };

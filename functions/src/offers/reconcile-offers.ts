@@ -65,8 +65,7 @@ async function applyWrites(writes: OfferWrite[], storedDistances: StoredDistance
 }
 
 /**
- * Makes the offers in `query` equal to the result of `findMatches`, and resolves to the matches
- * that had no offer before.
+ * Makes the offers in `query` equal to the result of `findMatches`, and resolves to that result.
  *
  * No lock is taken. Each write is followed by another read of the tasks, workers and skips, so the
  * last run to write an offer has confirmed it. A later change starts a run of its own, which reads
@@ -76,18 +75,15 @@ export async function reconcileOffers(
   query: Query<Offer>,
   findMatches: () => Promise<Match[]>,
 ): Promise<Match[]> {
-  const [initialDistances, initialMatches] = await Promise.all([
+  const [storedDistances, initialMatches] = await Promise.all([
     readStoredDistances(query),
     findMatches(),
   ]);
-  const storedDistances = new Map(initialDistances);
   let matches = initialMatches;
 
   for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount += 1) {
     const writes = diffOffers(storedDistances, matches);
-    if (writes.length === 0) {
-      return matches.filter(({ offer }) => !initialDistances.has(getOfferRef(offer).path));
-    }
+    if (writes.length === 0) return matches;
     await applyWrites(writes, storedDistances);
     matches = await findMatches();
   }
