@@ -4,6 +4,7 @@ import type { Role } from '@/domain/staff';
 import type { z } from 'zod';
 
 import { findDocument, getRef } from './firestore';
+import { getClientAddress } from './ip-address';
 import type { BackendServices } from './services';
 
 export interface PublicContext {
@@ -36,9 +37,8 @@ interface CallableDefinition<Name extends CallableName, Request, Context> {
   handle(request: Request, context: Context): Promise<ResponseOf<Name>>;
 }
 
-/** Google's front end appends the peer's address. The client controls every earlier entry. */
 function getIpAddress({ rawRequest }: Call): string {
-  return rawRequest.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? 'unknown';
+  return getClientAddress(rawRequest.get('x-forwarded-for'));
 }
 
 function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {

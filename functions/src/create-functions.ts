@@ -16,6 +16,10 @@ import { processWithdrawal } from './wallet/process-withdrawal';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
+// A media request holds several copies of a 1.2 MB body, so the default of 80 requests in 256 MiB
+// can exhaust an instance. `maxInstances` bounds the cost of the callables that need no sign-in.
+const INSTANCE_LIMITS: GlobalOptions = { memory: '512MiB', concurrency: 40, maxInstances: 20 };
+
 /**
  * Returns every Cloud Function by its deployed name. `getServices` is called per invocation,
  * because params and `secrets` have no value while the Firebase CLI loads this module.
@@ -25,7 +29,7 @@ export function createFunctions(
   secrets: GlobalOptions['secrets'] = [],
 ): Record<string, unknown> {
   initializeApp();
-  setGlobalOptions({ region: FUNCTIONS_REGION, secrets });
+  setGlobalOptions({ ...INSTANCE_LIMITS, region: FUNCTIONS_REGION, secrets });
 
   const callables = Object.entries(CALLABLE_HANDLERS).map(([name, handleCall]) => [
     name,
