@@ -1,13 +1,15 @@
 import path from 'node:path';
 
-import { build } from 'esbuild';
+import { build, type BuildOptions } from 'esbuild';
 
 import { readJsonFile } from './firebase-config';
 
-/** Bundles `entryPoint` into the `main` file of the package in `sourceDirectory`. */
-export async function bundleFunctions(entryPoint: string, sourceDirectory: string): Promise<void> {
+export async function getBundleOptions(
+  entryPoint: string,
+  sourceDirectory: string,
+): Promise<BuildOptions> {
   const { main } = await readJsonFile<{ main: string }>(path.join(sourceDirectory, 'package.json'));
-  await build({
+  return {
     entryPoints: [entryPoint],
     outfile: path.join(sourceDirectory, main),
     bundle: true,
@@ -16,5 +18,10 @@ export async function bundleFunctions(entryPoint: string, sourceDirectory: strin
     // outside functions/ cannot resolve the versions in functions/node_modules.
     external: ['firebase-admin', 'firebase-functions', '@google-cloud/firestore'],
     logLevel: 'silent',
-  });
+  };
+}
+
+/** Bundles `entryPoint` into the `main` file of the package in `sourceDirectory`. */
+export async function bundleFunctions(entryPoint: string, sourceDirectory: string): Promise<void> {
+  await build(await getBundleOptions(entryPoint, sourceDirectory));
 }

@@ -5,7 +5,8 @@ import { execa } from 'execa';
 import { exitOnStartupError, startEmulators } from '@/dev/emulators';
 import { startFakeServer } from '@/dev/fakes/backend/server';
 
-import { EMULATOR_OPTIONS, PORTS } from './environment';
+import { EMULATOR_OPTIONS, FIRESTORE_HOST, PORTS, PROJECT_ID } from './environment';
+import { checkIndexCoverage } from './index-coverage';
 import projectDirectories from './project-directories.json';
 
 const jestArguments = process.argv.slice(2);
@@ -29,6 +30,9 @@ async function runJestWithEmulators() {
   const emulators = await startEmulators(EMULATOR_OPTIONS).catch(exitOnStartupError);
   try {
     const hasPassed = await runJest();
+    if (hasPassed) {
+      await checkIndexCoverage({ firestoreHost: FIRESTORE_HOST, projectId: PROJECT_ID });
+    }
     return hasPassed;
   } finally {
     await emulators.stop();
