@@ -3,8 +3,9 @@ import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Language } from '@/domain/languages';
+import { getDeviceLanguage } from '@/lib/device-language';
 import { createFormatters, type Formatters } from '@/lib/formatters';
-import { createI18n, getDeviceLanguage } from '@/lib/i18n';
+import { createI18n } from '@/lib/i18n';
 import type { Preferences } from '@/lib/preferences';
 import type { PersistedStore } from '@/lib/storage';
 

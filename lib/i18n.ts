@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '@/domain/languages';
@@ -41,12 +40,6 @@ const LIMITS = {
   maxUploads: MAX_UPLOADS_PER_DAY,
   maxPhotoKb: MAX_PHOTO_BYTES / 1000,
 };
-
-export function getDeviceLanguage(): Language {
-  const [{ languageCode, languageScriptCode }] = getLocales();
-  if (languageCode !== 'hi') return 'en';
-  return languageScriptCode === 'Latn' ? 'hinglish' : 'hi';
-}
 
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();

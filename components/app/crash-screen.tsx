@@ -6,7 +6,8 @@ import { BrandBar } from '@/components/app/brand-bar';
 import { Button } from '@/components/ui/button';
 import { ResultView } from '@/components/ui/result-view';
 import { Screen } from '@/components/ui/screen';
-import { createI18n, getDeviceLanguage } from '@/lib/i18n';
+import { getDeviceLanguage } from '@/lib/device-language';
+import { createI18n } from '@/lib/i18n';
 import { openPreferences } from '@/lib/preferences';
 
 /** The error boundary's screen. It replaces the providers, so it reads the language itself. */
