@@ -1,11 +1,14 @@
 import { AppError } from '@/domain/errors';
 import { MAX_PHOTO_BYTES, MAX_UPLOADS_PER_DAY } from '@/domain/media';
 import { isVerified } from '@/domain/worker';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
 import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { hasErrorCode } from '../has-error-code';
 import { readRateLimit } from '../rate-limit';
+import type { MediaStore } from '../services';
 import { deriveMediaKey, getUploadLimit } from './uploads';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
@@ -49,6 +52,18 @@ async function recordUpload(key: string, { callerId, now }: CallerContext): Prom
   });
 }
 
+async function storeImage(mediaStore: MediaStore, key: string, bytes: Buffer): Promise<void> {
+  await mediaStore.put(key, bytes);
+  try {
+    await getRef('uploads', key).update({ isStored: true });
+  } catch (error) {
+    if (!hasErrorCode(error, GrpcStatus.NOT_FOUND)) throw error;
+    // `deleteUploads` ran during the `put`. No later deletion would find an image with no record.
+    await mediaStore.delete(key);
+    throw new AppError('server_busy', `media key ${key} was deleted during its upload`);
+  }
+}
+
 export const uploadMedia = defineCallable({
   name: 'uploadMedia',
   roles: ['worker'],
@@ -59,8 +74,7 @@ export const uploadMedia = defineCallable({
 
     // The record precedes the image, so that deletion finds the image even after a crash here.
     await recordUpload(key, context);
-    await context.services.mediaStore.put(key, bytes);
-    await getRef('uploads', key).update({ isStored: true });
+    await storeImage(context.services.mediaStore, key, bytes);
     return { key };
   },
 });

@@ -48,9 +48,11 @@ export async function deleteUploads(
     uploads.docs
       .filter((upload) => !retainedKeys.includes(upload.id))
       .map(async (upload) => {
-        // The record is deleted last, so that a rerun after a crash still finds the image.
+        // The image is deleted first, so that a rerun after a crash still finds its record.
         await mediaStore.delete(upload.id);
         await upload.ref.delete();
+        // A concurrent `uploadMedia` can store the image between the two deletions above.
+        await mediaStore.delete(upload.id);
       }),
   );
 }

@@ -4,14 +4,14 @@ import { z } from 'zod';
 import { defineCallable } from '../callable';
 import { getRef, readDocument, runTransaction } from '../firestore';
 import { notifyWorker } from '../push/notify-worker';
-import { idSchema, reviewDecisionSchema } from '../schemas';
+import { dateTimeSchema, idSchema, reviewDecisionSchema } from '../schemas';
 
 export const reviewWorker = defineCallable({
   name: 'reviewWorker',
   roles: ['reviewer'],
-  schema: z.object({ workerId: idSchema }).and(reviewDecisionSchema),
+  schema: z.object({ workerId: idSchema, submittedAt: dateTimeSchema }).and(reviewDecisionSchema),
   async handle(request, { callerId, services, now }) {
-    const { workerId } = request;
+    const { workerId, submittedAt } = request;
     const workerRef = getRef('workers', workerId);
     const verificationRef = getRef('verifications', workerId);
     const status = request.decision === 'approve' ? 'approved' : 'rejected';
@@ -22,7 +22,17 @@ export const reviewWorker = defineCallable({
         readDocument(workerRef, transaction),
         readDocument(verificationRef, transaction),
       ]);
-      const isRepeat = worker.status === status && verification.reviewedBy === callerId;
+      // Another reviewer can reject, and the worker resubmit, while this reviewer's screen is open.
+      if (verification.submittedAt.getTime() !== submittedAt.getTime()) {
+        throw new AppError(
+          'already_reviewed',
+          `submittedAt is ${submittedAt.toISOString()}, expected ${verification.submittedAt.toISOString()}`,
+        );
+      }
+      const isRepeat =
+        worker.status === status &&
+        worker.rejectReason === rejectReason &&
+        verification.reviewedBy === callerId;
       if (isRepeat) return null;
       if (worker.status !== 'pending_review') {
         throw new AppError(

@@ -45,7 +45,7 @@ export const savePayoutMethod = defineCallable({
       }),
     ])
     .transform(normalizePayoutDetails),
-  async handle(details, { callerId: workerId, services, now }) {
+  async handle(details, { callerId: workerId, services }) {
     await assertMethodChangeable(workerId);
     const validation = await services.payoutGateway.validate({ workerId, details });
     if (!validation.isValid) {
@@ -65,7 +65,8 @@ export const savePayoutMethod = defineCallable({
         workerId,
         providerFundAccountId: validation.providerFundAccountId,
         validated: true,
-        createdAt: now,
+        // Not the request's time: validation can be slow, and the newest method must be the saved one.
+        createdAt: new Date(),
       });
       transaction.update(getRef('workers', workerId), { payoutMethodId: methodRef.id });
     });

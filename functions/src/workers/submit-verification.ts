@@ -1,15 +1,43 @@
 import { AppError } from '@/domain/errors';
 import { parseFullName, parseOrThrow } from '@/domain/parsers';
-import { ID_NUMBER_PARSERS, ID_TYPES, type IdType, maskIdNumber } from '@/domain/verification';
+import {
+  ID_NUMBER_PARSERS,
+  ID_PHOTO_FIELDS,
+  ID_TYPES,
+  type IdType,
+  maskIdNumber,
+  type Verification,
+} from '@/domain/verification';
 import { getApplicationError, getDobError, hasProfileDetails, type Worker } from '@/domain/worker';
 import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
-import { findDocument, getCollection, getRef, readDocument, runTransaction } from '../firestore';
+import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
 import { computeKeyedHash } from '../hashing';
 import { assertOwnUpload, deleteUploads } from '../media/uploads';
 import { dateTimeSchema, idSchema } from '../schemas';
+import { replaceIdNumberHash } from './id-number-hashes';
+
+interface IdNumberInput {
+  idType: IdType;
+  idNumber: string | null;
+  previous: Verification | null;
+}
+
+const SUBMITTED_FIELDS = [...ID_PHOTO_FIELDS, 'idType', 'idNumberMasked'] as const;
+
+/** Returns whether `submission` is already in the review queue, as after a lost response. */
+function isAwaitingReview(
+  worker: Worker,
+  previous: Verification | null,
+  submission: Pick<Verification, (typeof SUBMITTED_FIELDS)[number]>,
+): boolean {
+  return (
+    worker.status === 'pending_review' &&
+    SUBMITTED_FIELDS.every((field) => previous?.[field] === submission[field])
+  );
+}
 
 /** Repeats the profile form's checks, of which the security rules cover only types and sizes. */
 function validateProfile(worker: Worker, now: Date): { name: string; payoutMethodId: string } {
@@ -28,7 +56,7 @@ function validateProfile(worker: Worker, now: Date): { name: string; payoutMetho
 /** Resolves to the two stored forms of `idNumber`, or of the previous number when it is null. */
 async function resolveIdNumber(
   transaction: Transaction,
-  { idType, idNumber }: { idType: IdType; idNumber: string | null },
+  { idType, idNumber, previous }: IdNumberInput,
   { callerId, services }: CallerContext,
 ): Promise<{ idNumberMasked: string; hash: string }> {
   if (idNumber !== null) {
@@ -37,7 +65,6 @@ async function resolveIdNumber(
     return { idNumberMasked: maskIdNumber(parsedNumber), hash };
   }
 
-  const previous = await findDocument(getRef('verifications', callerId), transaction);
   if (previous?.idType !== idType) {
     throw new AppError(
       'field_required',
@@ -65,23 +92,21 @@ export const submitVerification = defineCallable({
     const keys = Object.values(photoKeys);
 
     await runTransaction(async (transaction) => {
-      const { name, payoutMethodId } = validateProfile(
-        await readDocument(workerRef, transaction),
-        now,
-      );
+      const [worker, previous] = await Promise.all([
+        readDocument(workerRef, transaction),
+        findDocument(getRef('verifications', workerId), transaction),
+      ]);
       const { idNumberMasked, hash } = await resolveIdNumber(
         transaction,
-        { idType, idNumber },
+        { idType, idNumber, previous },
         context,
       );
-      const [equalHashes] = await Promise.all([
-        transaction.get(getCollection('idNumberHashes').where('hash', '==', hash)),
-        ...keys.map((key) => assertOwnUpload(transaction, key, workerId)),
-      ]);
-      const otherWorkerIds = equalHashes.docs.map(({ id }) => id).filter((id) => id !== workerId);
+      if (isAwaitingReview(worker, previous, { ...photoKeys, idType, idNumberMasked })) return;
 
-      transaction.set(getRef('idNumberHashes', workerId), { hash });
-      transaction.set(getRef('idChecks', workerId), { workerId, otherWorkerIds });
+      const { name, payoutMethodId } = validateProfile(worker, now);
+      await Promise.all(keys.map((key) => assertOwnUpload(transaction, key, workerId)));
+
+      await replaceIdNumberHash(transaction, workerId, hash);
       transaction.set(getRef('verifications', workerId), {
         ...photoKeys,
         workerId,
