@@ -1,3 +1,4 @@
+import { isReasonPreset } from '@/domain/reasons';
 import { getAuth } from 'firebase-admin/auth';
 
 import { findUserById } from '../auth/auth-users';
@@ -8,16 +9,27 @@ import {
   getOffersCollection,
   getRef,
   queryByWorker,
+  readDocument,
+  runTransaction,
 } from '../firestore';
 import { deleteUploads, getUploadLimit } from '../media/uploads';
 import { getTaskPushLimit } from '../push/announce-task';
 import type { BackendServices } from '../services';
+import { deleteIdNumberHash } from '../workers/id-number-hashes';
 
 async function anonymizeProofs(workerId: string): Promise<void> {
   const proofs = await queryByWorker('proofs', workerId).select().get();
   await Promise.all(
     proofs.docs.map(({ ref }) => ref.update({ photoKey: null, lat: null, lng: null })),
   );
+}
+
+/** A reviewer's free text usually says who asked for the deletion, and from which number. */
+async function redactDeletionReason(workerId: string): Promise<void> {
+  const requestRef = getRef('deletionRequests', workerId);
+  const { staffAction } = await readDocument(requestRef);
+  if (staffAction === null || isReasonPreset(staffAction.reason)) return;
+  await requestRef.update({ staffAction: { ...staffAction, reason: '' } });
 }
 
 /** Deletes the Auth user and all personal data except the payout details. Safe to repeat. */
@@ -44,8 +56,8 @@ export async function deletePersonalData(
     deleteDocuments(queryByWorker('supportTickets', workerId)),
     deleteDocuments(getOffersCollection(workerId)),
     getRef('verifications', workerId).delete(),
-    getRef('idChecks', workerId).delete(),
-    getRef('idNumberHashes', workerId).delete(),
+    runTransaction((transaction) => deleteIdNumberHash(transaction, workerId)),
+    redactDeletionReason(workerId),
     getChallengeRef(services, worker.phone).delete(),
     ...rateLimits.map(({ id }) => getRef('rateLimits', id).delete()),
   ]);

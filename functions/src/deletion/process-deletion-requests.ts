@@ -1,24 +1,18 @@
 import { addMilliseconds, DAY_MS } from '@/domain/time';
 import { isMoneyOwed } from '@/domain/wallet';
 
-import {
-  deleteDocuments,
-  getCollection,
-  getRef,
-  queryByWorker,
-  readDocument,
-  runTransaction,
-} from '../firestore';
+import { getCollection, getRef, queryByWorker, readDocument, runTransaction } from '../firestore';
 import { deleteUploads } from '../media/uploads';
 import { processEachDocument } from '../process-each-document';
 import type { DeletionRequest } from '../server-collections';
 import type { BackendServices } from '../services';
 import { deletePersonalData } from './delete-personal-data';
 import { payOutBalance } from './pay-out-balance';
-import { openServerTicket } from '../support/server-tickets';
+import { ensureUnpaidBalanceTicket } from '../support/server-tickets';
 
 // Day 30 starts 29 days after the request.
 const DEACTIVATION_DEADLINE_MS = 29 * DAY_MS;
+const COLLECTIONS_KEPT_UNTIL_PAID = ['fundAccounts', 'payoutMethods', 'supportTickets'] as const;
 
 async function deactivateAccount(
   workerId: string,
@@ -31,22 +25,25 @@ async function deactivateAccount(
 
   await runTransaction(async (transaction) => {
     if (isMoneyOwed(await readDocument(getRef('wallets', workerId), transaction))) {
-      openServerTicket(transaction, {
-        topic: 'unpaid_balance',
-        workerId,
-        taskId: null,
-        createdAt: now,
-      });
+      await ensureUnpaidBalanceTicket(transaction, workerId, now);
     }
     transaction.update(requestRef, { state: 'deactivated' });
   });
 }
 
-async function completeDeletion(workerId: string): Promise<void> {
-  await deleteDocuments(queryByWorker('fundAccounts', workerId));
-  await deleteDocuments(queryByWorker('payoutMethods', workerId));
-  await deleteDocuments(queryByWorker('supportTickets', workerId));
-  await getRef('deletionRequests', workerId).update({ state: 'completed' });
+/** One transaction, so that a concurrent bank return cannot lose its ticket or payout details. */
+function completeDeletionIfPaid(workerId: string): Promise<void> {
+  return runTransaction(async (transaction) => {
+    if (isMoneyOwed(await readDocument(getRef('wallets', workerId), transaction))) return;
+
+    const snapshots = await Promise.all(
+      COLLECTIONS_KEPT_UNTIL_PAID.map((name) =>
+        transaction.get(queryByWorker(name, workerId).select()),
+      ),
+    );
+    for (const { ref } of snapshots.flatMap(({ docs }) => docs)) transaction.delete(ref);
+    transaction.update(getRef('deletionRequests', workerId), { state: 'completed' });
+  });
 }
 
 async function advanceRequest(
@@ -54,18 +51,16 @@ async function advanceRequest(
   now: Date,
   services: BackendServices,
 ): Promise<void> {
-  const walletRef = getRef('wallets', workerId);
   // Repeated here in case `requestDeletion` crashed after its transaction.
   await deleteUploads(services.mediaStore, { workerId, purpose: 'identity' });
   await payOutBalance(workerId, now);
 
   const canWait =
     state === 'requested' && now < addMilliseconds(requestedAt, DEACTIVATION_DEADLINE_MS);
-  if (canWait && isMoneyOwed(await readDocument(walletRef))) return;
+  if (canWait && isMoneyOwed(await readDocument(getRef('wallets', workerId)))) return;
 
   if (state !== 'deactivated') await deactivateAccount(workerId, now, services);
-  // Read again: an adjustment can arrive until the worker document is deleted.
-  if (!isMoneyOwed(await readDocument(walletRef))) await completeDeletion(workerId);
+  await completeDeletionIfPaid(workerId);
 }
 
 export function processDeletionRequests(now: Date, services: BackendServices): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ServerTicketTopic, SupportTicket } from '@/domain/support-ticket';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getCollection } from '../firestore';
+import { getCollection, queryByWorker, readDocuments } from '../firestore';
 
 type ServerTicket = Pick<SupportTicket, 'workerId' | 'taskId' | 'createdAt'> & {
   topic: ServerTicketTopic;
@@ -17,4 +17,15 @@ export function openServerTicket(transaction: Transaction, ticket: ServerTicket)
     status: 'open',
     reply: null,
   });
+}
+
+/** Opens an `unpaid_balance` ticket unless one is open. It reads, so it precedes other writes. */
+export async function ensureUnpaidBalanceTicket(
+  transaction: Transaction,
+  workerId: string,
+  createdAt: Date,
+): Promise<void> {
+  const tickets = await readDocuments(queryByWorker('supportTickets', workerId), transaction);
+  if (tickets.some(({ topic, status }) => topic === 'unpaid_balance' && status === 'open')) return;
+  openServerTicket(transaction, { topic: 'unpaid_balance', workerId, taskId: null, createdAt });
 }

@@ -27,18 +27,25 @@ export const adjustBalance = defineCallable({
   }),
   async handle({ requestId, taskId, workerId, amountPaise, reason }, { callerId, now }) {
     await runTransaction(async (transaction) => {
-      const [wallet, worker, task, skip, taskEntries] = await Promise.all([
+      const [wallet, worker, task, skip, earlierEntry, taskEntries] = await Promise.all([
         readDocument(getRef('wallets', workerId), transaction),
         findDocument(getRef('workers', workerId), transaction),
         readDocument(getRef('tasks', taskId), transaction),
         findDocument(getSkipRef(workerId, taskId), transaction),
+        findDocument(getRef('ledgerEntries', getAdjustmentEntryId(requestId)), transaction),
         readDocuments(
           queryByWorker('ledgerEntries', workerId).where('taskId', '==', taskId),
           transaction,
         ),
       ]);
-      const isRepeat = taskEntries.some(({ id }) => id === getAdjustmentEntryId(requestId));
+      const isRepeat = earlierEntry?.workerId === workerId && earlierEntry.taskId === taskId;
       if (isRepeat) return;
+      if (earlierEntry) {
+        throw new AppError(
+          'invalid_request',
+          `requestId ${requestId} was used for another task or worker`,
+        );
+      }
 
       if (worker === null)
         throw new AppError('worker_not_found', `worker ${workerId} is deactivated`);

@@ -6,7 +6,14 @@ import { z } from 'zod';
 
 import { findUserById } from '../auth/auth-users';
 import { defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import {
+  findDocument,
+  getRef,
+  queryByWorker,
+  readDocument,
+  readDocuments,
+  runTransaction,
+} from '../firestore';
 import { idSchema } from '../schemas';
 
 // The number is not stored on the withdrawal, which its worker can read.
@@ -15,21 +22,30 @@ async function getReviewerPhone(reviewerId: string): Promise<string> {
   return reviewer?.phoneNumber ?? reviewerId;
 }
 
+async function findReviewedMethodId(workerId: string): Promise<string | null> {
+  const verification = await findDocument(getRef('verifications', workerId));
+  if (verification) return verification.payoutMethodId;
+  // Deactivation deletes the verification. Only a worker's sole method is then known to be reviewed.
+  const [method, otherMethod] = await readDocuments(
+    queryByWorker('payoutMethods', workerId).limit(2),
+  );
+  return method && !otherMethod ? method.id : null;
+}
+
 async function getTransferInstructions({
   workerId,
   methodId,
 }: Withdrawal): Promise<TransferInstructions> {
-  // A deactivated account has no worker or verification document.
-  const [method, worker, verification] = await Promise.all([
+  const [method, worker, reviewedMethodId] = await Promise.all([
     readDocument(getRef('payoutMethods', methodId)),
     findDocument(getRef('workers', workerId)),
-    findDocument(getRef('verifications', workerId)),
+    findReviewedMethodId(workerId),
   ]);
   const { details } = await readDocument(getRef('fundAccounts', method.providerFundAccountId));
   return {
     details,
     nameMatch: compareNames(worker?.name ?? null, method.holderName),
-    hasMethodChanged: verification !== null && verification.payoutMethodId !== methodId,
+    hasMethodChanged: reviewedMethodId !== methodId,
   };
 }
 

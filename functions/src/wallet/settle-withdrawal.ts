@@ -1,5 +1,6 @@
 import { AppError } from '@/domain/errors';
 import { parseBankReference } from '@/domain/parsers';
+import type { ReasonPreset } from '@/domain/reasons';
 import { isWithdrawalOpen, type Settlement, type Withdrawal } from '@/domain/withdrawal';
 import { z } from 'zod';
 
@@ -8,7 +9,9 @@ import { findDocument, getRef, readDocument, runTransaction } from '../firestore
 import { createParsedSchema, idSchema, shortTextSchema } from '../schemas';
 import { recordSettlement } from './ledger';
 import { notifySettlement } from './notify-settlement';
-import { openServerTicket } from '../support/server-tickets';
+import { ensureUnpaidBalanceTicket } from '../support/server-tickets';
+
+const BANK_RETURN_REASON: ReasonPreset = 'bank_returned';
 
 function isRecorded(withdrawal: Withdrawal, settlement: Settlement): boolean {
   if (withdrawal.status !== settlement.status) return false;
@@ -17,14 +20,23 @@ function isRecorded(withdrawal: Withdrawal, settlement: Settlement): boolean {
     : withdrawal.failureReason === settlement.failureReason;
 }
 
+function isBankReturn(withdrawal: Withdrawal, settlement: Settlement, reviewerId: string): boolean {
+  if (withdrawal.status !== 'paid' || settlement.status !== 'failed') return false;
+  // A reviewer who lost the lock can be reporting their own attempt, after another reviewer paid.
+  // Reversing that payment would pay the worker twice, so their reason must name a bank return.
+  const hasLostLock =
+    withdrawal.unlockHistory.some(({ holderId }) => holderId === reviewerId) &&
+    withdrawal.settlementHistory.at(-1)?.reviewerId !== reviewerId;
+  return !hasLostLock || settlement.failureReason === BANK_RETURN_REASON;
+}
+
 function assertSettleable(
   withdrawal: Withdrawal,
   settlement: Settlement,
   reviewerId: string,
 ): void {
   const { id, status, lock } = withdrawal;
-  const isReturnedByBank = status === 'paid' && settlement.status === 'failed';
-  if (isReturnedByBank) return;
+  if (isBankReturn(withdrawal, settlement, reviewerId)) return;
   if (!isWithdrawalOpen(withdrawal)) {
     throw new AppError('withdrawal_already_settled', `withdrawal ${id} has status "${status}"`);
   }
@@ -60,21 +72,16 @@ export const settleWithdrawal = defineCallable({
         readDocument(getRef('wallets', workerId), transaction),
         findDocument(getRef('workers', workerId), transaction),
       ]);
+      // A deactivated worker cannot sign in to see the reversal.
+      if (worker === null && settlement.status === 'failed') {
+        await ensureUnpaidBalanceTicket(transaction, workerId, now);
+      }
       recordSettlement(transaction, wallet, {
         withdrawal,
         settlement,
         reviewerId: callerId,
         at: now,
       });
-      // A deactivated worker cannot sign in to see the reversal.
-      if (worker === null && settlement.status === 'failed') {
-        openServerTicket(transaction, {
-          topic: 'unpaid_balance',
-          workerId,
-          taskId: null,
-          createdAt: now,
-        });
-      }
       return withdrawal;
     });
 
