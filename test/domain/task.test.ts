@@ -1,14 +1,17 @@
 import {
+  getClosingReason,
+  getLastEventTime,
   getTaskPayError,
   getTaskPoint,
   hasDropPoint,
   isTaskActive,
   isTaskCancellable,
+  mayHoldGoods,
   TASK_STATUSES,
   TASK_TYPES,
 } from '@/domain/task';
 
-import { buildTask } from './fixtures';
+import { buildTask, NOW } from './fixtures';
 
 test.each([
   [999, 'pay_out_of_range'],
@@ -47,4 +50,36 @@ test('a task is cancellable only before it is submitted', () => {
     'accepted',
     'in_progress',
   ]);
+});
+
+test.each([
+  [0, false],
+  [1, false],
+  [2, true],
+])('mayHoldGoods after %d steps of a delivery is %s', (doneStepCount, expected) => {
+  const steps = buildTask().steps.map((step) => ({
+    ...step,
+    doneAt: step.index < doneStepCount ? NOW : null,
+  }));
+
+  expect(mayHoldGoods(buildTask({ steps }))).toBe(expected);
+});
+
+test.each([
+  [{}, null],
+  [{ rejectReason: 'photo_unclear' }, 'photo_unclear'],
+  [{ cancellation: { reviewerId: 'reviewer-1', at: NOW, reason: 'Shop closed' } }, 'Shop closed'],
+])('getClosingReason for a task with %j is %s', (overrides, expected) => {
+  expect(getClosingReason(buildTask(overrides))).toBe(expected);
+});
+
+const LATEST = new Date('2026-03-11T12:00:00+05:30');
+
+test.each([
+  ['creation', { createdAt: LATEST }],
+  ['acceptance', { acceptedAt: LATEST }],
+  ['submission', { acceptedAt: NOW, submittedAt: LATEST }],
+  ['closing', { acceptedAt: NOW, submittedAt: NOW, closedAt: LATEST }],
+])('getLastEventTime returns the time of %s when no later event exists', (_, overrides) => {
+  expect(getLastEventTime(buildTask(overrides))).toEqual(LATEST);
 });

@@ -1,8 +1,10 @@
 import {
   createDraftWorker,
+  getAccountState,
   getAgeYears,
   getApplicationError,
   getDobError,
+  getStatusReason,
   getWorkError,
   hasProfileDetails,
   isIdleOffline,
@@ -103,3 +105,32 @@ test.each<[string, Partial<Worker>, boolean]>([
 ])('isIdleOffline checks a worker who %s', (_, overrides, expected) => {
   expect(isIdleOffline(buildWorker(overrides))).toBe(expected);
 });
+
+test.each([
+  [null, 'suspended'],
+  [NOW, 'deleting'],
+])(
+  'getAccountState for a suspended worker with deletionRequestedAt %j is %s',
+  (deletionRequestedAt, expected) => {
+    expect(getAccountState(buildWorker({ status: 'suspended', deletionRequestedAt }))).toBe(
+      expected,
+    );
+  },
+);
+
+const suspensionHistory = [
+  { isSuspended: true, reason: 'false_proof' },
+  { isSuspended: false, reason: 'complaint_resolved' },
+  { isSuspended: true, reason: 'goods_not_returned' },
+].map((change) => ({ ...change, reviewerId: 'reviewer-1', at: NOW }));
+
+test.each<[string, Partial<Worker>, string | null]>([
+  ['rejected', { status: 'rejected', rejectReason: 'ID blurry' }, 'ID blurry'],
+  ['suspended twice', { status: 'suspended', suspensionHistory }, 'goods_not_returned'],
+  ['reinstated', { suspensionHistory: suspensionHistory.slice(0, 2) }, null],
+])(
+  'getStatusReason returns the current reason for a worker who was %s',
+  (_, overrides, expected) => {
+    expect(getStatusReason(buildWorker(overrides))).toBe(expected);
+  },
+);
