@@ -27,6 +27,8 @@ export async function checkAppBundles(outputDirectory: string): Promise<string[]
   }
 
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  // With source maps, Hermes leaves the debug information out of the bytecode, as it does in a
+  // Gradle release build. Without them, the export is about 3 MB larger than what ships.
   await runExpo(['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory]);
   const { fileMetadata } = await readJson<ExportMetadata>('metadata.json');
 
@@ -44,7 +46,7 @@ export async function checkAppBundles(outputDirectory: string): Promise<string[]
   const totalBytes = bytecodeBytes + assetBytes;
   console.log(
     `Android export: ${formatMegabytes(totalBytes)} of ${formatMegabytes(MAX_ANDROID_EXPORT_BYTES)}`,
-    `(bytecode ${formatMegabytes(bytecodeBytes)}, assets ${formatMegabytes(assetBytes)}).`,
+    `(release bytecode ${formatMegabytes(bytecodeBytes)}, assets ${formatMegabytes(assetBytes)}).`,
   );
   return [...violations, ...checkAndroidExportSize(totalBytes)];
 }
