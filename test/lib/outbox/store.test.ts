@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { dequeueAction, enqueueAction, openOutbox } from '@/lib/outbox/store';
+import { clearCaches } from '@/lib/storage';
+
+import { buildPhotoAction, buildStepAction } from './actions';
+
+beforeEach(() => AsyncStorage.clear());
+
+async function readQueue(workerId) {
+  return (await openOutbox(workerId)).getState().queue;
+}
+
+test('actions that are queued concurrently are all stored, in order', async () => {
+  const store = await openOutbox('worker-1');
+
+  await Promise.all([
+    enqueueAction(store, buildStepAction(0)),
+    enqueueAction(store, buildPhotoAction()),
+  ]);
+
+  expect(await readQueue('worker-1')).toEqual([buildStepAction(0), buildPhotoAction()]);
+});
+
+test('the queue remains after sign-out has cleared the caches', async () => {
+  await enqueueAction(await openOutbox('worker-1'), buildStepAction(0));
+
+  await clearCaches();
+
+  expect(await readQueue('worker-1')).toEqual([buildStepAction(0)]);
+});
+
+test('each worker on a phone has a separate queue', async () => {
+  await enqueueAction(await openOutbox('worker-1'), buildStepAction(0));
+
+  expect(await readQueue('worker-2')).toEqual([]);
+});
+
+test('only the latest 40 answered actions are kept', async () => {
+  const store = await openOutbox('worker-1');
+  const actions = Array.from({ length: 45 }, (_, index) => buildStepAction(index));
+
+  await Promise.all(
+    actions.map((action) => dequeueAction(store, { action, outcome: { status: 'stored' } })),
+  );
+
+  expect(store.getState().sentActions.map(({ action }) => action)).toEqual(actions.slice(5));
+});
