@@ -9,6 +9,9 @@ const UNCOMPILED_PACKAGES = [
   'p-timeout',
 ];
 
+const SOURCE_FILE_PATTERN = '^(?!.*(node_modules|\\.test\\.)).+\\.tsx?$';
+const [, { caller }] = androidPreset.transform['\\.[jt]sx?$'];
+
 const componentsProject = {
   preset: 'jest-expo/android',
   testEnvironment: 'node',
@@ -16,11 +19,21 @@ const componentsProject = {
   moduleNameMapper: {
     '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn/index.js',
   },
+  transform: {
+    // Metro sets the same flag for `experiments.reactCompiler`.
+    [SOURCE_FILE_PATTERN]: ['babel-jest', { caller: { ...caller, supportsReactCompiler: true } }],
+  },
   transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${UNCOMPILED_PACKAGES.join('|')}|`),
   ),
 };
 
-const appProject = { ...componentsProject };
+const appProject = {
+  ...componentsProject,
+  setupFilesAfterEnv: [
+    ...componentsProject.setupFilesAfterEnv,
+    '<rootDir>/test/support/app/expo-mocks.ts',
+  ],
+};
 
 module.exports = { componentsProject, appProject };

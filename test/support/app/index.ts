@@ -1,0 +1,8 @@
+export * from './lifecycle';
+export { advanceTime, shiftClock } from './clock';
+export { expectConsoleOutput } from './console-output';
+export * from './device';
+export { createImageFile, deviceServices } from './device-services';
+export * from './flows';
+export * from './interactions';
+export * from './requests';
