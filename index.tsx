@@ -3,14 +3,13 @@ import { registerRootComponent } from 'expo';
 import { getReactNativePersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 
+import { AppRoot } from '@/app-root';
 import { DeviceMapView } from '@/components/map/device-map-view';
 import { readConfig } from '@/lib/config';
 import { deviceServices } from '@/lib/device';
 import { push } from '@/lib/device/push';
 import { createFirebaseClient } from '@/lib/firebase';
 import type { Services } from '@/lib/services';
-
-import { AppRoot } from '@/app-root';
 
 const { firebaseOptions, operator } = readConfig();
 
