@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors';
-import { isTaskActive, SKIP_REASONS, type Task } from '@/domain/task';
+import { isTaskActive, mayHoldGoods, SKIP_REASONS, type Task } from '@/domain/task';
 import { reopenTask } from '@/domain/task-transitions';
 import { isVerified } from '@/domain/worker';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -26,9 +26,8 @@ function releaseTask(transaction: Transaction, task: Task, workerId: string): vo
 }
 
 /** A skip that was queued offline can arrive after staff cancelled the task. */
-function mayHoldGoods(task: Task): boolean {
-  const isUnfinished = isTaskActive(task) || task.status === 'cancelled';
-  return isUnfinished && task.steps.some((step) => step.kind === 'action' && step.doneAt !== null);
+function isTaskUnfinished(task: Task): boolean {
+  return isTaskActive(task) || task.status === 'cancelled';
 }
 
 export const skipTask = defineCallable({
@@ -65,7 +64,7 @@ export const skipTask = defineCallable({
       });
       transaction.delete(getOffersCollection(workerId).doc(taskId));
       if (wasAccepted && isTaskActive(task)) releaseTask(transaction, task, workerId);
-      if (wasAccepted && mayHoldGoods(task)) {
+      if (wasAccepted && isTaskUnfinished(task) && mayHoldGoods(task)) {
         openServerTicket(transaction, {
           topic: 'skip_after_action',
           workerId,
