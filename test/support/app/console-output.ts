@@ -8,7 +8,7 @@ function recordMessage(...values: unknown[]) {
 }
 
 function checkMessages() {
-  const output = messages.splice(0);
+  const output = [...new Set(messages.splice(0))];
   const patterns = expectedPatterns.splice(0);
   const failures = [
     ...output

@@ -41,3 +41,28 @@ export async function pickDate(label: string, date: string) {
   await press(label);
   await enterText(label, date);
 }
+
+/** Ticks the four steps before a delivery's proof, on Active task. */
+export async function completeDeliverySteps() {
+  await press('Arrived');
+  await press('Done');
+  await press('Arrived');
+  await press('Done');
+}
+
+export async function takeProofPhoto() {
+  await press('Open camera');
+  await takePhoto();
+}
+
+export async function enterProofCode(code: string) {
+  await enterText('Recipient’s code', code);
+  await press('Submit code');
+}
+
+export async function leaveTask(reason: string) {
+  await press('Safety');
+  await press('Leave this task');
+  await press(reason, 'radio');
+  await press('Leave task');
+}

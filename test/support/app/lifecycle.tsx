@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
-import { cleanup, configure, render } from '@testing-library/react-native';
+import { cleanupAsync, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
@@ -24,7 +24,7 @@ import { EMULATOR_HOST, PORTS, PROJECT_ID } from '../environment';
 import { setUpClock } from './clock';
 import { addDeviceListener, device, emitDeviceEvent, resetDevice } from './device';
 import { deviceServices, resetDeviceServices } from './device-services';
-import { APP_HOST, setUpRequests } from './requests';
+import { abortRequests, APP_HOST, setUpRequests } from './requests';
 
 const routes = getMockContext('app');
 // With an empty transform cache, loading the routes inside a test could exceed its timeout.
@@ -64,8 +64,9 @@ export async function startApp({ user, url = '/' }: { user?: { id: string }; url
 
 /** Terminates the app. AsyncStorage and `device` keep their state. */
 export async function stopApp() {
-  cleanup();
+  await cleanupAsync();
   focusManager.setFocused(undefined);
+  await abortRequests();
   if (firebase) {
     await firebase.auth.authStateReady();
     await deleteApp(firebase.auth.app);

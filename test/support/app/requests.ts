@@ -2,6 +2,7 @@
 
 import type { CallableName } from '@/domain/callables';
 
+import { waitUntil } from '../wait-until';
 import { device } from './device';
 
 /** The tests' own clients use the loopback address, so they are never intercepted. */
@@ -14,9 +15,18 @@ type Interceptor = (sendRequest: () => Promise<Response>) => Promise<Response>;
 const nativeFetch = fetch;
 const requestNames: string[] = [];
 const interceptors = new Map<string, Interceptor>();
+const serverResponses: Promise<Response>[] = [];
+const abortCallbacks = new Set<() => void>();
 
 function createNetworkError() {
   return new TypeError('Network request failed');
+}
+
+function sendToServer(input, init) {
+  if (!device.isConnected) return Promise.reject(createNetworkError());
+  const response = nativeFetch(input, init);
+  serverResponses.push(response);
+  return response;
 }
 
 function interceptFetch(input, init) {
@@ -25,16 +35,29 @@ function interceptFetch(input, init) {
 
   const name = pathname.slice(pathname.lastIndexOf('/') + 1);
   const interceptor = interceptors.get(name);
-  const sendRequest = () =>
-    device.isConnected ? nativeFetch(input, init) : Promise.reject(createNetworkError());
+  const sendRequest = () => sendToServer(input, init);
   requestNames.push(name);
   interceptors.delete(name);
-  return interceptor ? interceptor(sendRequest) : sendRequest();
+  return new Promise<Response>((resolve, reject) => {
+    abortCallbacks.add(() => reject(createNetworkError()));
+    (interceptor ? interceptor(sendRequest) : sendRequest()).then(resolve, reject);
+  });
+}
+
+/** Fails the app's open requests, and resolves when the server has finished those that it got. */
+export async function abortRequests() {
+  abortCallbacks.forEach((abortRequest) => abortRequest());
+  abortCallbacks.clear();
+  await Promise.allSettled(serverResponses.splice(0));
 }
 
 /** Counts every attempt in the current test, including those that failed. */
 export function getRequestCount(name: RequestName) {
   return requestNames.filter((requestName) => requestName === name).length;
+}
+
+export function waitForRequest(name: RequestName) {
+  return waitUntil(() => getRequestCount(name) > 0);
 }
 
 /** The next request does not reach the server. */
