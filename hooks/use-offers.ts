@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useWorker } from '@/context/worker-session';
@@ -43,5 +43,13 @@ export function useOffers(): QueryState<Offer[]> {
 
 /** `data` is null when the task is not offered to the worker. */
 export function useOffer(taskId: string): QueryState<Offer | null> {
-  return useListener(createFirstItemListener(queryOffer(useWorker().id, taskId)));
+  const workerId = useWorker().id;
+  const offerQuery = useListener(createFirstItemListener(queryOffer(workerId, taskId)));
+  const { data: listedOffers } = useQuery<Offer[]>({
+    queryKey: queryOffers(workerId).key,
+    queryFn: skipToken,
+  });
+  if (offerQuery.data !== undefined) return offerQuery;
+  // Home's copy opens at once, and with no network. A push can name an offer that Home lacks.
+  return { ...offerQuery, data: listedOffers?.find((offer) => offer.taskId === taskId) };
 }

@@ -7,7 +7,7 @@ export interface AppConfig {
   operator: OperatorConfig;
 }
 
-const PHONE_PATTERN = /^\+?\d+$/;
+const PHONE_PATTERN = /^\+?\d[\d ]*$/;
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+$/;
 const POSITIVE_INTEGER_PATTERN = /^[1-9]\d*$/;
 

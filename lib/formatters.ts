@@ -59,8 +59,9 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
       return time.format(isThisYear ? 'D MMM, h:mm A' : 'D MMM YYYY, h:mm A');
     },
     formatCountdown(remainingMs) {
+      if (remainingMs >= HOUR_MS)
+        return t('units.hours', { hours: Math.round(remainingMs / HOUR_MS) });
       const minutes = Math.floor(remainingMs / MINUTE_MS);
-      if (remainingMs >= HOUR_MS) return formatDuration(minutes - (minutes % 60));
       const seconds = Math.floor((remainingMs % MINUTE_MS) / SECOND_MS);
       return `${minutes}:${String(seconds).padStart(2, '0')}`;
     },

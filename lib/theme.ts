@@ -59,6 +59,7 @@ export const DARK_COLORS: Colors = {
 export const SPACING = { tight: 4, inline: 8, cards: 12, gutter: 16, sheet: 20, sections: 24 };
 export const RADIUS = { input: 8, button: 12, card: 16, sheet: 24, full: 999 };
 export const MIN_TOUCH_TARGET = 48;
+export const APP_BAR_HEIGHT = 56;
 
 export const TEXT_VARIANTS = {
   amount: { fontSize: 34, weight: 700 },

@@ -12,6 +12,7 @@ import { useLanguage } from '@/context/language';
 import { useToast } from '@/context/toast';
 import { useCallable } from '@/hooks/use-callable';
 import { useSignIn } from '@/hooks/use-sign-in';
+import { getErrorCode } from '@/lib/errors';
 import { formatPhone } from '@/lib/formatters';
 
 export default function OtpScreen(): ReactNode {
@@ -32,7 +33,12 @@ export default function OtpScreen(): ReactNode {
   const submitForm = handleSubmit(({ code }) => {
     if (isSigningIn) return;
     resendOtp.reset();
-    signIn.mutate(code);
+    signIn.mutate(code, {
+      onError(error) {
+        // The code stays after a network failure, so that Verify can send it again.
+        if (getErrorCode(error) === 'otp_wrong') reset();
+      },
+    });
   });
 
   function resendCode(): void {

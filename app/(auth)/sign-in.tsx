@@ -4,11 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { LanguageSwitch } from '@/components/account/language-switch';
+import { WelcomeCard } from '@/components/account/welcome-card';
 import { Logo } from '@/components/brand/logo';
 import { HelpButton } from '@/components/support/help-button';
 import { ContentBar } from '@/components/ui/app-bar';
 import { Button } from '@/components/ui/button';
-import { IconLabel } from '@/components/ui/icon-label';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
@@ -63,17 +63,10 @@ export default function SignInScreen(): ReactNode {
     >
       <Column gap="gutter">
         <Row gap="cards">
-          <Logo size={56} />
-          <Text variant="amount">{t('common.appName')}</Text>
+          <Logo size={48} />
+          <Text variant="total">{t('common.appName')}</Text>
         </Row>
-        <Text role="heading" variant="heading">
-          {t('signIn.title')}
-        </Text>
-        <Column gap="inline">
-          <IconLabel icon="success" label={t('signIn.payUpFront')} />
-          <IconLabel icon="success" label={t('signIn.noShifts')} />
-          <IconLabel icon="success" label={t('signIn.noFee')} />
-        </Column>
+        <WelcomeCard />
       </Column>
       <TextField
         control={control}

@@ -53,7 +53,7 @@ export function OnlineCard(): ReactNode {
           <Text variant="title" color={online ? 'success' : 'text'}>
             {online ? t('home.online') : t('home.offline')}
           </Text>
-          <Caption>{online ? onlineHint : t('home.offlineHint')}</Caption>
+          {canWork && <Caption>{online ? onlineHint : t('home.offlineHint')}</Caption>}
         </Column>
         {setOnline.isPending && <ActivityIndicator />}
         <View

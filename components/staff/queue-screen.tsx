@@ -8,12 +8,17 @@ import { queryQueue, type QueueItems, type QueueName } from '@/lib/api/queues';
 
 type Props<Name extends QueueName> = {
   name: Name;
+  firstPageSize?: number;
   renderItem(item: QueueItems[Name]): ReactElement;
 };
 
-export function QueueScreen<Name extends QueueName>({ name, renderItem }: Props<Name>): ReactNode {
+export function QueueScreen<Name extends QueueName>({
+  name,
+  firstPageSize,
+  renderItem,
+}: Props<Name>): ReactNode {
   const { t } = useTranslation();
-  const queueQuery = usePagedList(queryQueue(name));
+  const queueQuery = usePagedList(queryQueue(name), firstPageSize);
   const textKey: `queues.${QueueName}` = `queues.${name}`;
   return (
     <ScreenFrame title={t(`${textKey}.title`)}>

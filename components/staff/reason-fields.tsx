@@ -38,6 +38,7 @@ export function ReasonFields({ category }: { category: ReasonCategory }): ReactN
           control={control}
           name="customReason"
           label={t('staff.writeReason')}
+          hint={t('staff.writeReasonHint')}
           parser={parseShortText}
           multiline
           autoFocus

@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +13,9 @@ import { useQueueAction, useQueueCodeProof } from '@/hooks/use-task-actions';
 import { ProofCamera } from './proof-camera';
 
 type Props = { task: Task; step: Step };
+
+// The next step's button appears at the same position, and a completed step cannot be undone.
+const DEBOUNCE_MS = 400;
 
 function CodeProofForm({ taskId }: { taskId: string }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +38,16 @@ function CompleteStepButton({ task, step }: Props): ReactNode {
   const { t } = useTranslation();
   const queueAction = useQueueAction(task.id);
 
+  const [isDebouncing, setIsDebouncing] = useState(false);
+
+  useEffect(() => {
+    if (!isDebouncing) return;
+    const timer = setTimeout(() => setIsDebouncing(false), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [isDebouncing]);
+
   function completeStep(): void {
+    setIsDebouncing(true);
     void impactAsync();
     queueAction.mutate({ kind: 'step', stepIndex: step.index });
   }
@@ -46,7 +58,7 @@ function CompleteStepButton({ task, step }: Props): ReactNode {
       <Button
         icon="check"
         label={step.kind === 'arrive' ? t('active.arrived') : t('active.done')}
-        isLoading={queueAction.isPending}
+        isLoading={queueAction.isPending || isDebouncing}
         onPress={completeStep}
       />
     </>

@@ -8,7 +8,7 @@ import { Caption, Text } from '@/components/ui/text';
 import { useFormatters } from '@/context/language';
 import { getDistanceKm } from '@/domain/geo';
 import type { PointName, TaskDescription } from '@/domain/task';
-import { createThemedStyles, RADIUS } from '@/lib/theme';
+import { createThemedStyles, LIGHT_COLORS, RADIUS } from '@/lib/theme';
 
 type PointRowProps = { pointName: PointName; caption: string; label: string };
 
@@ -19,7 +19,7 @@ function PointRow({ pointName, caption, label }: PointRowProps): ReactNode {
   return (
     <Row gap="cards" align="flex-start">
       <View aria-hidden style={[styles.badge, styles[pointName]]}>
-        <Caption color={isPickup ? 'onPrimary' : 'surface'} allowFontScaling={false}>
+        <Caption color="onPrimary" allowFontScaling={false}>
           {isPickup ? 'A' : 'B'}
         </Caption>
       </View>
@@ -64,6 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
-  pickup: { backgroundColor: colors.primary },
-  drop: { backgroundColor: colors.text },
+  pickup: { backgroundColor: LIGHT_COLORS.primary },
+  drop: { backgroundColor: LIGHT_COLORS.text, borderWidth: 1, borderColor: colors.text },
 }));

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { goBack } from '@/lib/routes';
-import { createThemedStyles, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/lib/theme';
+import { APP_BAR_HEIGHT, createThemedStyles, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 
 type AppBarProps = { title: string; hasBack?: boolean; accessory?: ReactNode };
@@ -41,24 +41,32 @@ export function ContentBar({ children }: { children: ReactNode }): ReactNode {
 }
 
 type StepBarProps = {
+  title?: string;
   stepNumber: number;
   stepCount: number;
   accessory?: ReactNode;
   onBack?(): void;
 };
 
-export function StepBar({ stepNumber, stepCount, accessory, onBack }: StepBarProps): ReactNode {
+export function StepBar({
+  title,
+  stepNumber,
+  stepCount,
+  accessory,
+  onBack,
+}: StepBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View>
       <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
         {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
-        <Column grows>
+        <Row grows wraps>
+          {!!title && <Text variant="title">{title}</Text>}
           <Text variant="label" color="secondaryText">
             {t('common.stepOf', { stepNumber, stepCount })}
           </Text>
-        </Column>
+        </Row>
         {accessory}
       </View>
       <View style={styles.progress}>
@@ -81,7 +89,7 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: APP_BAR_HEIGHT,
     paddingHorizontal: SPACING.tight,
   },
   barWithoutBack: { paddingLeft: SPACING.gutter },

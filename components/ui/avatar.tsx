@@ -13,7 +13,7 @@ export function Avatar({ name, size = 40 }: Props): ReactNode {
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
       {name ? (
-        <Text variant="appBar" color="brand" allowFontScaling={false}>
+        <Text variant={size > 40 ? 'total' : 'appBar'} color="brand" allowFontScaling={false}>
           {name.charAt(0).toUpperCase()}
         </Text>
       ) : (

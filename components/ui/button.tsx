@@ -8,7 +8,7 @@ import type { IconName } from './icons';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Variant = 'primary' | 'secondary' | 'danger' | 'plain' | 'inverse';
+type Variant = 'primary' | 'secondary' | 'outline' | 'danger' | 'plain' | 'inverse';
 
 export type ButtonProps = {
   label: string;
@@ -27,6 +27,7 @@ export type ButtonProps = {
 const LABEL_COLORS: Record<Variant, ColorName> = {
   primary: 'onPrimary',
   secondary: 'brand',
+  outline: 'text',
   danger: 'danger',
   plain: 'brand',
   inverse: 'primary',
@@ -82,8 +83,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.button,
   },
   grows: { flexGrow: 1 },
-  primary: { minHeight: 52, backgroundColor: colors.primary },
-  secondary: { backgroundColor: colors.brandTint },
+  primary: { minWidth: 112, minHeight: 52, backgroundColor: colors.primary },
+  secondary: { minWidth: 112, backgroundColor: colors.brandTint },
+  outline: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   danger: { backgroundColor: colors.dangerTint },
   plain: {},
   inverse: { backgroundColor: colors.onPrimary },

@@ -7,7 +7,7 @@ import { Touchable } from './touchable';
 
 type Props = {
   children: ReactNode;
-  variant?: 'surface' | 'primary' | 'balance';
+  variant?: 'surface' | 'primary' | 'hero';
   grows?: boolean;
   onPress?(): void;
 };
@@ -51,6 +51,6 @@ const useStyles = createThemedStyles((colors) => ({
   grows: { flex: 1 },
   surface: { backgroundColor: colors.surface, borderColor: colors.border },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
-  balance: { backgroundColor: colors.primary, borderWidth: 0, padding: SPACING.sheet },
+  hero: { backgroundColor: colors.primary, borderWidth: 0, padding: SPACING.sheet },
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
 }));

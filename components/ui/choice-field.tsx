@@ -11,6 +11,7 @@ import type { ErrorCode } from '@/domain/errors';
 
 import { FieldFrame } from './field-frame';
 import { type Option, OptionGroup, type OptionVariant } from './option-group';
+import { Caption } from './text';
 
 type Props<Values extends FieldValues> = {
   control: Control<Values>;
@@ -59,7 +60,8 @@ export function MultiChoiceField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame label={groupProps.label} hint={hint} error={fieldState.error}>
+    <FieldFrame label={groupProps.label} error={fieldState.error}>
+      {!!hint && <Caption>{hint}</Caption>}
       <OptionGroup
         {...groupProps}
         role="checkbox"

@@ -44,7 +44,12 @@ export function CodeField({ control, label, hint, isSignInCode, onComplete }: Pr
     const digits = extractDigits(text);
     // A whole code that is pasted after earlier digits replaces them.
     const isPastedAfterDigits = digits.length === value.length + CODE_LENGTH;
-    const code = isPastedAfterDigits ? digits.slice(value.length) : digits.slice(0, CODE_LENGTH);
+    const code = isPastedAfterDigits ? digits.slice(value.length) : digits;
+    if (code.length > CODE_LENGTH) {
+      // Submitting the first six digits of a longer paste would use up an attempt.
+      if (value.length < CODE_LENGTH) control.setError('code', { message: 'code_format' });
+      return;
+    }
     onChange(code);
     if (code.length === CODE_LENGTH && code !== value) onComplete?.();
   }

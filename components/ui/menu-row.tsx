@@ -33,7 +33,7 @@ export function MenuRow({ icon, tone, title, description, accessory, onPress }: 
       {accessory ?? (onPress && <Icon name="chevron" size={16} color="inactive" />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, styles.staticRow]}>{content}</View>;
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
@@ -42,6 +42,7 @@ export function MenuRow({ icon, tone, title, description, accessory, onPress }: 
 }
 
 const styles = StyleSheet.create({
+  staticRow: { alignItems: 'flex-start' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

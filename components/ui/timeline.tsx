@@ -31,7 +31,16 @@ export function Timeline({ items }: { items: TimelineItem[] }): ReactNode {
                 aria-label={t(`timeline.${state}`)}
                 style={[styles.circle, styles[state]]}
               >
-                {state === 'done' && <Icon name="check" size={14} color="surface" weight="bold" />}
+                {state === 'done' ? (
+                  <Icon name="check" size={14} color="surface" weight="bold" />
+                ) : (
+                  <Caption
+                    color={state === 'current' ? 'onPrimary' : 'secondaryText'}
+                    allowFontScaling={false}
+                  >
+                    {String(index + 1)}
+                  </Caption>
+                )}
               </View>
               {!isLast && <View style={[styles.line, state === 'done' && styles.done]} />}
             </View>
@@ -61,8 +70,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
   },
   done: { backgroundColor: colors.success },
-  current: { borderWidth: 7, borderColor: colors.primary },
-  upcoming: { borderWidth: 2, borderColor: colors.inactive },
+  current: { backgroundColor: colors.primary },
+  upcoming: { borderWidth: 2, borderColor: colors.border },
   line: { flex: 1, width: 2, backgroundColor: colors.border },
   text: { flex: 1, paddingTop: 1 },
   spacedText: { paddingBottom: SPACING.gutter },

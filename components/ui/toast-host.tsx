@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext } from '@/context/toast';
-import { createThemedStyles, RADIUS, SPACING } from '@/lib/theme';
+import { APP_BAR_HEIGHT, createThemedStyles, RADIUS, SPACING } from '@/lib/theme';
 
 import { Text } from './text';
 
@@ -26,7 +26,10 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={(message) => setToast({ message })}>
       {children}
       {toast && (
-        <View role="status" style={[styles.toast, { top: insets.top + SPACING.tight }]}>
+        <View
+          role="status"
+          style={[styles.toast, { top: insets.top + APP_BAR_HEIGHT + SPACING.inline }]}
+        >
           <Text variant="label" color="surface" align="center">
             {toast.message}
           </Text>

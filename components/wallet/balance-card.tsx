@@ -17,7 +17,7 @@ export function BalanceCard({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card variant="balance">
+    <Card variant="hero">
       <Column>
         <Text color="onPrimary">{t('wallet.balance')}</Text>
         <Text variant="amount" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>

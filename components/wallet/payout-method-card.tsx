@@ -20,11 +20,11 @@ export function PayoutMethodCard({ methodId }: { methodId: string }): ReactNode 
           <MenuRow
             icon={method.kind}
             title={formatPayoutMethod(method)}
-            description={joinDetails(
-              t(`payoutKinds.${method.kind}`),
-              method.holderName,
-              method.ifsc,
-            )}
+            description={
+              method.kind === 'upi'
+                ? t('payoutKinds.upi')
+                : joinDetails(method.holderName, method.ifsc)
+            }
           />
         </ListCard>
       )}

@@ -31,15 +31,16 @@ export function WithdrawalReceipt({ withdrawal }: { withdrawal: Withdrawal }): R
   const phase = getWithdrawalPhase(withdrawal);
   return (
     <ListCard>
+      {failureReason !== null && (
+        <DetailRow label={t('common.reason')}>{formatReason(failureReason)}</DetailRow>
+      )}
       <DetailRow label={t('withdraw.amount')}>
         <Text variant="title">{formatRupees(amountPaise)}</Text>
       </DetailRow>
       <DetailRow label={t('common.status')}>
         <Tag label={t(`withdrawal.${phase}.tag`)} tone={PHASE_STYLES[phase].tone} />
       </DetailRow>
-      {failureReason !== null && (
-        <DetailRow label={t('common.reason')}>{formatReason(failureReason)}</DetailRow>
-      )}
+
       {providerPayoutId !== null && (
         <CopyRow label={t('withdrawal.reference')} value={providerPayoutId} />
       )}

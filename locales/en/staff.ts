@@ -16,6 +16,7 @@ export const staffTexts = {
     nothingYet: 'Nothing yet.',
     otherReason: 'Another reason',
     writeReason: 'Write the reason',
+    writeReasonHint: 'It stays on record, so leave out names and phone numbers.',
     timeline: 'Timeline',
     posted: 'Posted',
     receivedTime: 'received {{time}}',

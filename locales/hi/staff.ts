@@ -18,6 +18,7 @@ export const staffTexts: typeof english = {
     nothingYet: 'अभी कुछ नहीं है।',
     otherReason: 'कोई और वजह',
     writeReason: 'वजह लिखें',
+    writeReasonHint: 'यह रिकॉर्ड में रहेगी, इसलिए नाम और फ़ोन नंबर न लिखें।',
     timeline: 'कब क्या हुआ',
     posted: 'पोस्ट हुआ',
     receivedTime: 'मिला {{time}}',

@@ -18,6 +18,7 @@ export const staffTexts: typeof english = {
     nothingYet: 'Abhi kuch nahi hai.',
     otherReason: 'Koi aur wajah',
     writeReason: 'Wajah likhein',
+    writeReasonHint: 'Yeh record mein rahegi, isliye naam aur phone number na likhein.',
     timeline: 'Kab kya hua',
     posted: 'Post hua',
     receivedTime: 'mila {{time}}',

@@ -54,6 +54,24 @@ export default function ActiveTaskScreen(): ReactNode {
       <Column gap="cards">
         <RefusalNotice />
         <CurrentStepCard task={task} step={step} />
+        <Row wraps>
+          <Button
+            grows
+            variant="outline"
+            icon="support"
+            label={t('support.title')}
+            onPress={() => router.navigate(getTaskSupportRoute(task.id))}
+          />
+          {step.index > 0 && unsentProof === null && (
+            <SheetButton
+              grows
+              variant="outline"
+              icon="warning"
+              label={t('active.unfinished')}
+              renderSheet={(closeSheet) => <UnfinishedSheet task={task} onClose={closeSheet} />}
+            />
+          )}
+        </Row>
         <Column>
           <Row isSpread>
             <Text role="heading" variant="title">
@@ -64,24 +82,6 @@ export default function ActiveTaskScreen(): ReactNode {
           <StepList task={task} currentIndex={step.index} unsentIndexes={unsentStepIndexes} />
         </Column>
         <TaskPoints task={task} />
-        <Row wraps>
-          <Button
-            grows
-            variant="secondary"
-            icon="support"
-            label={t('support.title')}
-            onPress={() => router.navigate(getTaskSupportRoute(task.id))}
-          />
-          {step.index > 0 && unsentProof === null && (
-            <SheetButton
-              grows
-              variant="secondary"
-              icon="warning"
-              label={t('active.unfinished')}
-              renderSheet={(closeSheet) => <UnfinishedSheet task={task} onClose={closeSheet} />}
-            />
-          )}
-        </Row>
       </Column>
     </Screen>
   );

@@ -39,13 +39,6 @@ function WithdrawalStatus({ withdrawal }: { withdrawal: Withdrawal }): ReactNode
       <Column gap="cards">
         <WithdrawalReceipt withdrawal={withdrawal} />
         <PayoutMethodCard methodId={withdrawal.methodId} />
-        {phase === 'failed' && (
-          <Button
-            variant="secondary"
-            label={t('payout.change')}
-            onPress={() => router.navigate('/profile/payout-method')}
-          />
-        )}
       </Column>
     </>
   );
@@ -59,7 +52,19 @@ export default function WithdrawalScreen(): ReactNode {
     <Screen
       title={t('ledgerKinds.withdrawal')}
       footer={
-        <Button label={t('withdrawal.backToWallet')} onPress={() => router.dismissTo('/wallet')} />
+        <>
+          {withdrawalQuery.data?.status === 'failed' && (
+            <Button
+              variant="secondary"
+              label={t('payout.change')}
+              onPress={() => router.navigate('/profile/payout-method')}
+            />
+          )}
+          <Button
+            label={t('withdrawal.backToWallet')}
+            onPress={() => router.dismissTo('/wallet')}
+          />
+        </>
       }
     >
       <QueryView query={withdrawalQuery}>

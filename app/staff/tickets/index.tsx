@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { QueueScreen } from '@/components/staff/queue-screen';
-import { MenuRow } from '@/components/ui/menu-row';
+import { WORKER_ITEM_PAGE_SIZE, WorkerItemRow } from '@/components/staff/worker-item-row';
 import { useFormatters } from '@/context/language';
 import { getStaffRoute } from '@/lib/routes';
 
@@ -11,8 +11,10 @@ export default function TicketQueueScreen(): ReactNode {
   return (
     <QueueScreen
       name="tickets"
+      firstPageSize={WORKER_ITEM_PAGE_SIZE}
       renderItem={(ticket) => (
-        <MenuRow
+        <WorkerItemRow
+          workerId={ticket.workerId}
           icon="message"
           tone={ticket.topic === 'worker_message' ? 'brand' : 'warning'}
           title={formatTicket(ticket)}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '@/components/staff/filter-bar';
-import { MenuRow } from '@/components/ui/menu-row';
+import { WORKER_ITEM_PAGE_SIZE, WorkerItemRow } from '@/components/staff/worker-item-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { ScreenFrame } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
@@ -25,14 +25,16 @@ function WithdrawalList({ phase }: { phase: Phase }): ReactNode {
   const isQueue = phase === 'processing';
   const withdrawalsQuery = usePagedList(
     isQueue ? queryQueue('withdrawals') : querySettledWithdrawals(phase),
+    WORKER_ITEM_PAGE_SIZE,
   );
   return (
     <PagedList
       query={withdrawalsQuery}
       emptyIcon="success"
       emptyText={isQueue ? t('queues.withdrawals.empty') : t('staff.nothingYet')}
-      renderItem={({ id, amountPaise, createdAt, providerPayoutId, lock }) => (
-        <MenuRow
+      renderItem={({ id, workerId, amountPaise, createdAt, providerPayoutId, lock }) => (
+        <WorkerItemRow
+          workerId={workerId}
           {...PHASE_STYLES[phase]}
           title={formatRupees(amountPaise)}
           description={joinDetails(formatDateTime(createdAt), providerPayoutId)}

@@ -34,11 +34,22 @@ export function TaskForm({ defaultValues }: { defaultValues: TaskValues }): Reac
   const [request, setRequest] = useState<RequestOf<'postTask'> | null>(null);
   usePreventRemove(page === 'terms' && request === null, () => setPage('location'));
 
+  function renderHeader(stepNumber: number): ReactNode {
+    return (
+      <StepBar
+        title={t('newTask.title')}
+        stepNumber={stepNumber}
+        stepCount={STEP_COUNT}
+        onBack={goBack}
+      />
+    );
+  }
+
   if (request !== null) {
     return (
       <ReviewScreen
         request={request}
-        header={<StepBar stepNumber={STEP_COUNT} stepCount={STEP_COUNT} onBack={goBack} />}
+        header={renderHeader(STEP_COUNT)}
         onBack={() => setRequest(null)}
       />
     );
@@ -52,7 +63,7 @@ export function TaskForm({ defaultValues }: { defaultValues: TaskValues }): Reac
   return (
     <Screen
       key={page}
-      header={<StepBar stepNumber={isFirstPage ? 1 : 2} stepCount={STEP_COUNT} onBack={goBack} />}
+      header={renderHeader(isFirstPage ? 1 : 2)}
       footer={<Button label={t('common.continue')} onPress={submitPage} />}
     >
       <PageHeading title={t(`newTask.${page}Title`)} description={t(`newTask.${page}Text`)} />
