@@ -14,6 +14,7 @@ interface Timer {
 
 const native = { Date, setTimeout, setInterval, clearTimeout };
 const timers = new Map<NodeJS.Timeout, Timer>();
+const heldDelaysMs = new Set<number>();
 let offsetMs = 0;
 
 function getNowMs() {
@@ -35,7 +36,8 @@ function runTimer(handle: NodeJS.Timeout) {
 
 function createScheduler(name: 'setTimeout' | 'setInterval') {
   return (callback, delayMs = 0, ...callbackArguments) => {
-    const handle = native[name](() => runTimer(handle), delayMs);
+    const isHeld = heldDelaysMs.has(delayMs);
+    const handle = native[name](() => isHeld || runTimer(handle), delayMs);
     timers.set(handle, {
       callback: () => callback(...callbackArguments),
       dueMs: getNowMs() + delayMs,
@@ -43,6 +45,11 @@ function createScheduler(name: 'setTimeout' | 'setInterval') {
     });
     return handle;
   };
+}
+
+/** Later timers with exactly `delayMs` run only in `advanceTime`. */
+export function holdTimers(delayMs: number) {
+  heldDelaysMs.add(delayMs);
 }
 
 /** Moves the clock and runs no timer, as when the app is suspended or the clock is set wrong. */
@@ -71,7 +78,10 @@ export function setUpClock() {
       get: (target, property) => (property === 'now' ? getNowMs : target[property]),
     }),
   });
-  afterEach(() => shiftClock(-offsetMs));
+  afterEach(() => {
+    offsetMs = 0;
+    heldDelaysMs.clear();
+  });
   // The timeout of a request that never settles would keep Jest's process alive.
   afterAll(() => [...timers.keys()].forEach(clearTimer));
 }

@@ -1,5 +1,5 @@
 export * from './lifecycle';
-export { advanceTime, shiftClock } from './clock';
+export { advanceTime, holdTimers, shiftClock } from './clock';
 export { expectConsoleOutput } from './console-output';
 export * from './device';
 export { createImageFile, deviceServices } from './device-services';

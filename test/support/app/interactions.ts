@@ -29,12 +29,12 @@ export function waitForScreen<T>(getValue: () => T) {
   });
 }
 
-function findElement<T>(description: string, queryElements: () => T[]) {
-  return waitForScreen(() => {
-    const [element] = queryElements();
-    if (!element) throw new Error(`found no ${description}`);
-    return element;
+async function findElement<T>(description: string, queryElements: () => T[]): Promise<T> {
+  await waitForScreen(() => {
+    if (queryElements().length === 0) throw new Error(`found no ${description}`);
   });
+  // `waitFor` resolves one macrotask after its match, and a render can replace the element.
+  return queryElements()[0] ?? findElement(description, queryElements);
 }
 
 /** Resolves to the first visible match. */

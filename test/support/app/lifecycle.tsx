@@ -55,9 +55,11 @@ export async function startApp({ user, url = '/' }: { user?: { id: string }; url
   firebase = createAppClient();
   if (user) await storeSession(firebase, user.id);
   if (!device.isConnected) await disableNetwork(firebase.firestore);
+  // On Android, expo-router restores the navigation state of a context that it has seen before.
+  const context = getMockContext('app');
   render(
     <ServicesProvider services={{ ...deviceServices, firebase }}>
-      <ExpoRoot context={routes} location={url} />
+      <ExpoRoot context={context} location={url} />
     </ServicesProvider>,
   );
 }
