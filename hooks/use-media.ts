@@ -29,7 +29,7 @@ export function useMediaUrl(key: string): QueryState<string> {
 /** Calls `onKeyChange` with null when an upload starts, and with its media key when it succeeds. */
 export function usePhotoUpload(onKeyChange: (key: string | null) => unknown): PhotoUpload {
   const { firebase, photos } = useServices();
-  const [stage, setStage] = useState<PhotoUpload['stage']>(null);
+  const [stage, setStage] = useState<PhotoUpload['stage']>('compressing');
   const upload = useMutation({
     async mutationFn(uri: string) {
       onKeyChange(null);
@@ -38,7 +38,11 @@ export function usePhotoUpload(onKeyChange: (key: string | null) => unknown): Ph
       setStage('uploading');
       onKeyChange((await callFunction(firebase.functions, 'uploadMedia', { base64 })).key);
     },
-    onSettled: () => setStage(null),
   });
-  return { uri: upload.variables, stage, error: upload.error, uploadPhoto: upload.mutate };
+  return {
+    uri: upload.variables,
+    stage: upload.isPending ? stage : null,
+    error: upload.error,
+    uploadPhoto: upload.mutate,
+  };
 }
