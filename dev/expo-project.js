@@ -21,6 +21,7 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [path.dirname(__dirname)];
   config.resolver.assetExts.push('tiles');
+  config.resolver.blockList.push(/[\\/]\.output[\\/]/);
   return config;
 }
 

@@ -6,7 +6,7 @@ import { startExpoServer } from './launcher/expo-server.mts';
 import { forwardBackendPorts, getLanAddress } from './launcher/lan';
 import { printInstructions, printPush, printSms } from './launcher/terminal';
 import { connectAdminSdk } from './seed/admin';
-import { seedDatabase } from './seed/seed-database';
+import { seedBaseData, seedQueues } from './seed/seed-database';
 
 const { values: flags } = parseArgs({
   options: {
@@ -32,7 +32,8 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
   process.on(signal, () => (isStopRequested = true));
 
 connectAdminSdk();
-await seedDatabase();
+const reviewer = await seedBaseData();
+await seedQueues(reviewer);
 await watchFunctions();
 scheduleJobs(emulators);
 if (lanAddress) await forwardBackendPorts(lanAddress).catch(exitOnStartupError);

@@ -1,4 +1,4 @@
-import { context } from 'esbuild';
+import { context, stop as stopEsbuild } from 'esbuild';
 
 import { FUNCTIONS_REGION } from '@/domain/callables';
 import { MINUTE_MS } from '@/domain/time';
@@ -29,6 +29,8 @@ export async function watchFunctions(): Promise<void> {
   const options = await getBundleOptions(ENTRY_POINT, SOURCE_DIRECTORY);
   const buildContext = await context({ ...options, logLevel: 'error' });
   await buildContext.watch();
+  // A watching esbuild process outlives its parent.
+  process.on('exit', stopEsbuild);
 }
 
 export function scheduleJobs({ logPath }: Emulators): void {

@@ -46,5 +46,7 @@ export async function openPage(
   page.on('console', (message) => {
     if (isAppError(message)) onError(`console error: ${message.text()}`);
   });
+  // Disconnects Fast Refresh, so that an edit during the run cannot change the page.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
   return page;
 }

@@ -7,12 +7,12 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { exitOnStartupError, StartupError } from '../emulators';
 import { PREVIEW_URL } from '../environment';
-import { startBackend } from '../launcher/backend';
-import { startExpoServer } from '../launcher/expo-server.mts';
-import { connectAdminSdk } from '../seed/admin';
 import { launchBrowser } from './browser';
 import { FLOWS } from './flows';
 import { OUTPUT_DIRECTORY, runFlow } from './run-flow';
+import { startBackend } from '../launcher/backend';
+import { startExpoServer } from '../launcher/expo-server.mts';
+import { connectAdminSdk } from '../seed/admin';
 
 const BUILD_TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -38,8 +38,7 @@ function validateArguments(): void {
 
 /** Metro builds the bundle on the first request, which can take longer than an action's timeout. */
 async function buildPreview(browser: Browser): Promise<void> {
-  // CI mode disables Fast Refresh, so that an edit during the run cannot reload a page.
-  if (!flags.attach) await startExpoServer('preview', { env: { CI: '1' } });
+  if (!flags.attach) await startExpoServer('preview');
   const page = await browser.newPage();
   await page.goto(PREVIEW_URL, { timeout: BUILD_TIMEOUT_MS });
   await page.close();

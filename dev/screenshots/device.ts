@@ -1,8 +1,8 @@
 import type { Locator, Page } from 'playwright-core';
 
 import { PREVIEW_URL } from '../environment';
-import type { DeviceSettings } from '../fakes/device/settings';
 import { type CaptureOptions, saveScreenshots } from './save-screenshots';
+import type { DeviceSettings } from '../fakes/device/settings';
 
 /** The app on one phone, operated by role and label. */
 export class Device {

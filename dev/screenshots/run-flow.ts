@@ -8,19 +8,25 @@ import type { Browser } from 'playwright-core';
 import { type Language, LANGUAGES } from '@/domain/languages';
 import { createI18n } from '@/lib/i18n';
 
-import { clearBackend } from '../seed/admin';
-import { type Seed, seedDatabase } from '../seed/seed-database';
 import { openPage } from './browser';
 import { Device } from './device';
+import type { Actor } from '../seed/actor';
+import { clearBackend } from '../seed/admin';
+import { type QueueSeed, seedBaseData } from '../seed/seed-database';
 
 export const OUTPUT_DIRECTORY = path.join('.output', 'screenshots');
 
 export interface FlowContext {
   t: TFunction;
   language: Language;
-  seed: Seed;
+  /** Acts on the backend directly, as a reviewer on another phone. */
+  reviewer: Actor;
   /** Resolves to a new phone that shows the sign-in screen in `language`. */
   openDevice(): Promise<Device>;
+}
+
+export interface QueueFlowContext extends FlowContext {
+  seed: QueueSeed;
 }
 
 export type Flow = (context: FlowContext) => Promise<void>;
@@ -64,7 +70,7 @@ export async function runFlow(
   await deleteScreenshots(directory, flowName);
   await clearBackend();
   try {
-    await flow({ t, language, seed: await seedDatabase(), openDevice });
+    await flow({ t, language, reviewer: await seedBaseData(), openDevice });
   } catch (error) {
     // tsx reports some stack frames with the whole module as a `data:` URL.
     errors.add(inspect(error).replace(/data:text\S+/g, ''));

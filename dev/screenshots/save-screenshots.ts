@@ -71,4 +71,5 @@ export async function saveScreenshots(
   ) {
     await saveViewport(`-${pageNumber}`);
   }
+  if (scrolls) await scrollContent(page, TOP_PAGE_COUNT);
 }

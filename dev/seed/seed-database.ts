@@ -16,30 +16,34 @@ import { createApplicant, createApprovedWorker, createReviewer } from './create-
 import { getRecentInstant, type OpenItems, seedHistory, seedOverdueTask } from './history';
 import { OPEN_TASKS } from './tasks';
 
-export interface Seed extends OpenItems {
-  reviewer: Actor;
+export interface QueueSeed extends OpenItems {
   secondReviewer: Actor;
   experiencedWorker: Actor;
   overdueTaskId: string;
 }
 
-/** Expects empty Auth and Firestore emulators, and an Admin SDK app that is connected to them. */
-export async function seedDatabase(): Promise<Seed> {
+const APPROVED_AT = addMilliseconds(new Date(), -8 * DAY_MS);
+
+/** Seeds empty emulators with a reviewer, a worker and the open tasks. Resolves to the reviewer. */
+export async function seedBaseData(): Promise<Actor> {
   const reviewer = await createReviewer(REVIEWER.phone);
+  await createApprovedWorker(NEW_WORKER, reviewer, APPROVED_AT);
+  for (const task of Object.values(OPEN_TASKS)) await postTask(reviewer, task);
+  return reviewer;
+}
+
+/** Adds the other accounts and their history, which puts an item in every staff queue. */
+export async function seedQueues(reviewer: Actor): Promise<QueueSeed> {
   const secondReviewer = await createReviewer(SECOND_REVIEWER.phone);
 
-  const approvedAt = addMilliseconds(new Date(), -8 * DAY_MS);
-  await createApprovedWorker(NEW_WORKER, reviewer, approvedAt);
-  const experiencedWorker = await createApprovedWorker(EXPERIENCED_WORKER, reviewer, approvedAt);
-  const overdueWorker = await createApprovedWorker(OVERDUE_WORKER, reviewer, approvedAt);
+  const experiencedWorker = await createApprovedWorker(EXPERIENCED_WORKER, reviewer, APPROVED_AT);
+  const openItems = await seedHistory({ reviewer, worker: experiencedWorker });
 
-  const [openItems, overdueTaskId] = await Promise.all([
-    seedHistory({ reviewer, worker: experiencedWorker }),
-    seedOverdueTask({ reviewer, worker: overdueWorker }),
-    createApplicant(APPLICANT, getRecentInstant(190)),
-    createApplicant(APPLICANT_WITH_REUSED_ID, getRecentInstant(75)),
-    createApplicant(APPLICANT_WITH_HINDI_NAME, getRecentInstant(12)),
-    ...Object.values(OPEN_TASKS).map((task) => postTask(reviewer, task)),
-  ]);
-  return { ...openItems, reviewer, secondReviewer, experiencedWorker, overdueTaskId };
+  const overdueWorker = await createApprovedWorker(OVERDUE_WORKER, reviewer, APPROVED_AT);
+  const overdueTaskId = await seedOverdueTask({ reviewer, worker: overdueWorker });
+
+  await createApplicant(APPLICANT, getRecentInstant(190));
+  await createApplicant(APPLICANT_WITH_REUSED_ID, getRecentInstant(75));
+  await createApplicant(APPLICANT_WITH_HINDI_NAME, getRecentInstant(12));
+  return { ...openItems, secondReviewer, experiencedWorker, overdueTaskId };
 }

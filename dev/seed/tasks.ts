@@ -16,7 +16,7 @@ export const POINTS = {
   daryaganj: { lat: 28.6448, lng: 77.2405, label: 'Daryaganj, next to Golcha Cinema' },
   goleMarket: { lat: 28.6339, lng: 77.2056, label: 'Sharma General Store, Gole Market' },
   ito: { lat: 28.6318, lng: 77.2413, label: 'Passport Seva Kendra, Herald House, ITO' },
-  janpath: { lat: 28.6257, lng: 77.2193, label: 'Janpath Market, near Metro Gate 1' },
+  janpath: { lat: 28.6257, lng: 77.2193, label: 'Janpath Market, Metro Gate 1' },
   karolBagh: { lat: 28.6494, lng: 77.1908, label: 'Gaffar Market, Karol Bagh' },
   khanMarket: { lat: 28.6003, lng: 77.227, label: 'Khan Market, Middle Lane' },
   lodhiRoad: { lat: 28.5897, lng: 77.225, label: 'India Habitat Centre, Lodhi Road' },

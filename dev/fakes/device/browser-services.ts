@@ -40,6 +40,8 @@ export const imagePicker: ImagePickerService = {
 
 export const photos: PhotoService = {
   // The bundled images are already within the size limits.
+  // The preview's photos are bundled assets.
+  deleteOriginals: () => Promise.resolve(),
   async compressPhoto(uri) {
     const response = await fetch(uri);
     const bytes = new Uint8Array(await response.arrayBuffer());

@@ -2,21 +2,25 @@ import type { TFunction } from 'i18next';
 
 import { EXPERIENCED_WORKER } from '@/dev/seed/accounts';
 import { settleWithdrawal } from '@/dev/seed/actions';
+import { seedQueues } from '@/dev/seed/seed-database';
 import { PAST_TASKS } from '@/dev/seed/tasks';
 import { formatRupees } from '@/domain/money';
 
 import type { Device } from '../device';
-import type { FlowContext } from '../run-flow';
+import type { FlowContext, QueueFlowContext } from '../run-flow';
 import { goBack, openSignedInDevice } from '../steps';
 
-async function captureWallet(worker: Device, { t, seed }: FlowContext): Promise<void> {
+async function captureWallet(
+  worker: Device,
+  { t, reviewer, seed }: QueueFlowContext,
+): Promise<void> {
   await worker.pressControl('tab', t('tabs.wallet'));
   await worker.captureScreen('wallet', t('ledgerKinds.withdrawal'), {
     scrolls: true,
     hasDarkVariant: true,
   });
   await worker.pressButton(t('wallet.trackWithdrawal'));
-  await settleWithdrawal(seed.reviewer, seed.openWithdrawalId, {
+  await settleWithdrawal(reviewer, seed.openWithdrawalId, {
     status: 'failed',
     failureReason: 'account_invalid',
   });
@@ -24,7 +28,7 @@ async function captureWallet(worker: Device, { t, seed }: FlowContext): Promise<
 
   await worker.pressButton(t('payout.change'));
   await worker.fillField(t('payout.upiId'), 'sunita.yadav@okbank');
-  await worker.captureScreen('payout-method', t('payout.current'), { scrolls: true });
+  await worker.captureScreen('payout-method', t('payout.current'));
   await worker.pressButton(t('common.save'));
   await worker.captureScreen('payout-method-saved', t('common.saved'), { showsToast: true });
   await goBack(worker, t);
@@ -37,7 +41,10 @@ async function captureWallet(worker: Device, { t, seed }: FlowContext): Promise<
   await goBack(worker, t);
 }
 
-async function captureHistory(worker: Device, { t, seed }: FlowContext): Promise<void> {
+async function captureHistory(
+  worker: Device,
+  { t, reviewer, seed }: QueueFlowContext,
+): Promise<void> {
   const { signboard, clothes } = PAST_TASKS;
   await worker.pressRow(t('history.title'));
   await worker.captureScreen('history', signboard.pickup.label);
@@ -50,7 +57,7 @@ async function captureHistory(worker: Device, { t, seed }: FlowContext): Promise
   await goBack(worker, t);
 
   await worker.pressRow(signboard.pickup.label);
-  await seed.reviewer.call('reviewProof', {
+  await reviewer.call('reviewProof', {
     taskId: seed.flaggedTaskId,
     decision: 'reject',
     reason: 'wrong_location',
@@ -129,13 +136,14 @@ async function captureSignOut(worker: Device, t: TFunction): Promise<void> {
 }
 
 export async function captureAccount(context: FlowContext): Promise<void> {
-  const { t, seed } = context;
+  const { t, reviewer } = context;
+  const seed = await seedQueues(reviewer);
   const worker = await openSignedInDevice(context, EXPERIENCED_WORKER);
   await captureProfile(worker, t);
-  await captureWallet(worker, context);
+  await captureWallet(worker, { ...context, seed });
 
   const workerId = seed.experiencedWorker.id;
-  await seed.reviewer.call('setWorkerSuspension', {
+  await reviewer.call('setWorkerSuspension', {
     workerId,
     isSuspended: true,
     reason: 'customer_complaint',
@@ -144,7 +152,7 @@ export async function captureAccount(context: FlowContext): Promise<void> {
   await worker.captureScreen('home-suspended', t('status.suspended.title'));
 
   await worker.pressControl('tab', t('tabs.profile'));
-  await captureHistory(worker, context);
+  await captureHistory(worker, { ...context, seed });
   await captureSupport(worker, t);
   await captureDeletion(worker, t);
   await captureLoadFailures(worker, t);

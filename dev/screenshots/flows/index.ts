@@ -1,9 +1,9 @@
 import type { Flow } from '../run-flow';
+import { captureAccount } from './account';
 import { captureEndToEnd } from './end-to-end';
 import { captureOnboarding } from './onboarding';
 import { captureStaff } from './staff';
 import { captureTasks } from './tasks';
-import { captureAccount } from './account';
 
 export const FLOWS = new Map<string, Flow>([
   ['end-to-end', captureEndToEnd],

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { APPLICANT, NEW_APPLICANT, REVIEWER } from '@/dev/seed/accounts';
+import { NEW_APPLICANT, REVIEWER } from '@/dev/seed/accounts';
 import { SEED_CITY } from '@/dev/seed/city';
 import { OPEN_TASKS } from '@/dev/seed/tasks';
 import { CITIES } from '@/domain/cities';
@@ -12,7 +12,6 @@ import {
   acceptOffer,
   completeSteps,
   gatewayState,
-  goBack,
   goOnline,
   openSignedInDevice,
   submitReason,
@@ -55,7 +54,7 @@ async function fillPayoutMethod(worker: Device, t: TFunction): Promise<void> {
 }
 
 async function fillVerification(worker: Device, t: TFunction): Promise<void> {
-  await worker.captureScreen('consent', t('verification.consentTitle'), { scrolls: true });
+  await worker.captureScreen('consent', t('verification.consentTitle'));
   await worker.pressButton(t('verification.consent'));
   await worker.captureScreen('verification', t('verification.description'));
   await worker.pressButton(t('verification.submit'));
@@ -95,8 +94,7 @@ async function captureRejection(worker: Device, staff: Device, t: TFunction): Pr
   await staff.pressRow(t('queues.profiles.title'));
   await staff.pressRow(NEW_APPLICANT.name);
   await submitReason(staff, t, 'profileRejection');
-  await staff.waitForText(APPLICANT.name);
-  await goBack(staff, t);
+  await staff.captureScreen('profile-queue-empty', t('queues.profiles.empty'));
   await worker.captureScreen('status-rejected', t('status.rejected.title'));
 }
 

@@ -6,7 +6,7 @@ import { OVERDUE_TASK, PAST_TASKS } from '@/dev/seed/tasks';
 import { formatRupees } from '@/domain/money';
 
 import type { Device } from '../device';
-import type { FlowContext } from '../run-flow';
+import type { QueueFlowContext } from '../run-flow';
 import { gatewayState, goBack, submitReason } from '../steps';
 
 async function captureProfiles(staff: Device, t: TFunction): Promise<void> {
@@ -42,7 +42,7 @@ async function captureProofs(staff: Device, t: TFunction): Promise<void> {
   await goBack(staff, t);
 }
 
-async function captureWithdrawals(staff: Device, { t, seed }: FlowContext): Promise<void> {
+async function captureWithdrawals(staff: Device, { t, seed }: QueueFlowContext): Promise<void> {
   const withdrawalId = seed.openWithdrawalId;
   await seed.secondReviewer.call('lockWithdrawal', { withdrawalId, checkedUnlockCount: 0 });
   await staff.pressRow(t('queues.withdrawals.title'));
@@ -87,13 +87,16 @@ async function captureTickets(staff: Device, t: TFunction): Promise<void> {
   await goBack(staff, t);
 }
 
-async function captureOverdueTasks(staff: Device, { t, seed }: FlowContext): Promise<void> {
+async function captureOverdueTasks(
+  staff: Device,
+  { t, reviewer, seed }: QueueFlowContext,
+): Promise<void> {
   await staff.pressRow(t('queues.overdue.title'));
   await staff.captureScreen('overdue-queue', OVERDUE_TASK.pickup.label);
   await staff.pressRow(OVERDUE_TASK.pickup.label);
   await staff.captureScreen('overdue-task', t('staff.timeline'), { scrolls: true });
   await goBack(staff, t);
-  await seed.reviewer.call('cancelTask', {
+  await reviewer.call('cancelTask', {
     taskId: seed.overdueTaskId,
     reason: 'customer_cancelled',
   });
@@ -102,7 +105,7 @@ async function captureOverdueTasks(staff: Device, { t, seed }: FlowContext): Pro
 }
 
 /** Starts and ends on the staff home screen. */
-export async function captureQueues(staff: Device, context: FlowContext): Promise<void> {
+export async function captureQueues(staff: Device, context: QueueFlowContext): Promise<void> {
   await captureProfiles(staff, context.t);
   await captureProofs(staff, context.t);
   await captureWithdrawals(staff, context);

@@ -6,6 +6,7 @@ import {
   NEW_APPLICANT,
   REVIEWER,
 } from '@/dev/seed/accounts';
+import { seedQueues } from '@/dev/seed/seed-database';
 import { OPEN_TASKS } from '@/dev/seed/tasks';
 
 import type { Device } from '../device';
@@ -50,7 +51,7 @@ async function captureDuplication(staff: Device, t: TFunction): Promise<void> {
   await staff.captureScreen('new-task-outside-city', t('errors.point_outside_city'));
   await staff.fillField(coordinatesLabel, `${lat}, ${lng}`);
   await staff.pressButton(t('common.continue'));
-  await staff.waitForText(t('newTask.termsTitle'));
+  await staff.fillField(t('newTask.recipientPhone'), '9000000105');
   await staff.pressButton(t('common.continue'));
   await staff.pressButton(t('newTask.post'));
   await staff.captureScreen('new-task-proof-code', t('newTask.sms.sent'));
@@ -58,10 +59,11 @@ async function captureDuplication(staff: Device, t: TFunction): Promise<void> {
 }
 
 export async function captureStaff(context: FlowContext): Promise<void> {
-  const { t } = context;
+  const { t, reviewer } = context;
+  const seed = await seedQueues(reviewer);
   const staff = await openSignedInDevice(context, REVIEWER);
   await staff.captureScreen('home', t('staff.queues'), { scrolls: true, hasDarkVariant: true });
-  await captureQueues(staff, context);
+  await captureQueues(staff, { ...context, seed });
   await captureWorkerSearch(staff, t);
   await captureTaskList(staff, t);
   await captureDuplication(staff, t);

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { devServices } from '@/dev/functions/services';
 import { NEW_WORKER } from '@/dev/seed/accounts';
 import { OPEN_TASKS, type SeedTask } from '@/dev/seed/tasks';
 import { formatRupees } from '@/domain/money';
@@ -8,7 +9,6 @@ import { addMilliseconds } from '@/domain/time';
 import { IDLE_TIMEOUT_MS } from '@/domain/worker';
 import { getCollection, readDocuments } from '@/functions/src/firestore';
 import { setIdleWorkersOffline } from '@/functions/src/workers/set-idle-workers-offline';
-import { devServices } from '@/dev/functions/services';
 
 import type { Device } from '../device';
 import type { FlowContext } from '../run-flow';
@@ -21,12 +21,12 @@ import {
   takePhoto,
 } from '../steps';
 
-async function cancelTask({ seed }: FlowContext, { pickup }: SeedTask): Promise<void> {
+async function cancelTask({ reviewer }: FlowContext, { pickup }: SeedTask): Promise<void> {
   const query = getCollection('tasks')
     .where('status', 'in', ['open', 'accepted'])
     .where('pickup.label', '==', pickup.label);
   for (const { id } of await readDocuments(query)) {
-    await seed.reviewer.call('cancelTask', { taskId: id, reason: 'customer_cancelled' });
+    await reviewer.call('cancelTask', { taskId: id, reason: 'customer_cancelled' });
   }
 }
 
@@ -58,8 +58,11 @@ async function captureOffers(worker: Device, context: FlowContext): Promise<void
   const { t } = context;
   await worker.setOffline(true);
   await worker.captureScreen('home-offline', t('common.noNetwork'));
+  await worker.setOffline(false);
   await worker.pressRow(OPEN_TASKS.queue.pickup.label);
-  await worker.captureScreen('task-detail-offline', t('task.accept'));
+  await worker.waitForText(t('task.accept'));
+  await worker.setOffline(true);
+  await worker.captureScreen('task-detail-offline', t('common.noNetwork'));
   await worker.setOffline(false);
   await worker.pressButton(t('skip.label'));
   await worker.pressControl('radio', t('skipReasons.too_far'));
