@@ -7,14 +7,25 @@ import {
   useState,
 } from 'react';
 
+import { reconnectFirestore } from '@/lib/api/firestore';
+
 import { useServices } from './services';
 
 const NetworkContext = createContext(true);
 
 export function NetworkProvider({ children }: PropsWithChildren): ReactNode {
-  const { network } = useServices();
+  const { network, firebase } = useServices();
   const [isConnected, setIsConnected] = useState(true);
-  useEffect(() => network.watchConnection(setIsConnected), [network]);
+
+  useEffect(() => {
+    let wasConnected = true;
+    return network.watchConnection((isNowConnected) => {
+      if (isNowConnected && !wasConnected) void reconnectFirestore(firebase.firestore);
+      wasConnected = isNowConnected;
+      setIsConnected(isNowConnected);
+    });
+  }, [network, firebase]);
+
   return <NetworkContext value={isConnected}>{children}</NetworkContext>;
 }
 

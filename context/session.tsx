@@ -17,7 +17,8 @@ async function readAccount(user: User): Promise<Account> {
 }
 
 export function SessionProvider({ preferences, children }: Props): ReactNode {
-  const { auth } = useServices().firebase;
+  const { firebase, photos } = useServices();
+  const { auth } = firebase;
   const account = useStore(preferences, (state) => state.account);
 
   useEffect(
@@ -30,8 +31,8 @@ export function SessionProvider({ preferences, children }: Props): ReactNode {
   );
 
   useEffect(() => {
-    if (account === null) void clearCaches();
-  }, [account]);
+    if (account === null) void Promise.all([clearCaches(), photos.deleteOriginals()]);
+  }, [account, photos]);
 
   return <AccountContext value={account}>{children}</AccountContext>;
 }

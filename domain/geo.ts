@@ -15,6 +15,7 @@ export interface BoundingBox {
   maxLng: number;
 }
 
+const MAX_JITTER_KM = 0.11;
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -44,4 +45,9 @@ export function getBoundingBox(center: Coordinates, radiusKm: number): BoundingB
 /** Rounds to three decimals (about 110 m), so that GPS jitter rarely changes a stored location. */
 export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3)) };
+}
+
+/** Keeps `stored` while `position` is near it: rounding alone alternates at a cell's border. */
+export function suppressJitter(position: Coordinates, stored: Coordinates | null): Coordinates {
+  return stored !== null && getDistanceKm(stored, position) < MAX_JITTER_KM ? stored : position;
 }

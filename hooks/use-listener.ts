@@ -9,9 +9,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/context/services';
 import type { ClientCollections } from '@/domain/collections';
+import { AppError } from '@/domain/errors';
+import { SECOND_MS } from '@/domain/time';
 import { createDocumentListener, type Listener } from '@/lib/api/listeners';
 
 import type { QueryState } from './query-state';
+
+const SNAPSHOT_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Subscribes while the component is mounted, and writes each snapshot to the query cache. */
 export function useListener<T>(
@@ -30,16 +34,33 @@ export function useListener<T>(
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 
-  const startSubscription = useEffectEvent(() =>
-    listener.subscribe(
-      firestore,
-      (snapshotData) => {
-        queryClient.setQueryData(listener.key, snapshotData);
-        setFailure(null);
-      },
-      (error) => setFailure({ subscriptionId, error }),
-    ),
-  );
+  const startSubscription = useEffectEvent(() => {
+    // The listener stays open after this timeout, and its first snapshot clears the error.
+    const timer = setTimeout(
+      () =>
+        reportError(
+          new AppError('network_unavailable', `no snapshot in ${SNAPSHOT_TIMEOUT_MS} ms`),
+        ),
+      SNAPSHOT_TIMEOUT_MS,
+    );
+
+    function storeData(snapshotData: T): void {
+      clearTimeout(timer);
+      queryClient.setQueryData(listener.key, snapshotData);
+      setFailure(null);
+    }
+
+    function reportError(error: Error): void {
+      clearTimeout(timer);
+      setFailure({ subscriptionId, error });
+    }
+
+    const unsubscribe = listener.subscribe(firestore, storeData, reportError);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  });
   useEffect(() => startSubscription(), [subscriptionId]);
 
   return {

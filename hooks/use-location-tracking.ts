@@ -1,31 +1,42 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsConnected } from '@/context/network';
 import { useServices } from '@/context/services';
 import { useWorker } from '@/context/worker-session';
+import type { Coordinates } from '@/domain/geo';
 import { SECOND_MS } from '@/domain/time';
-import { createLocationUpdate } from '@/lib/api/workers';
+import { storeLocation } from '@/lib/api/workers';
 import { requestPosition } from '@/lib/location';
 
-import { useLocationAccess } from './use-location-access';
-import { useUpdateWorker } from './use-update-worker';
+import { CLOCK_OFFSET_QUERY_KEY } from './use-clock-offset';
+import { canReadLocation, useLocationAccess } from './use-location-access';
 
 const UPDATE_INTERVAL_MS = 60 * SECOND_MS;
 const UPDATE_DISTANCE_METERS = 200;
+
+function useStorePosition(): (position: Coordinates) => void {
+  const { firestore } = useServices().firebase;
+  const worker = useWorker();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (position: Coordinates) => storeLocation(firestore, worker, position),
+    onSuccess: (clockOffsetMs) => queryClient.setQueryData(CLOCK_OFFSET_QUERY_KEY, clockOffsetMs),
+  }).mutate;
+}
 
 function useIsTracking(): boolean {
   const { online } = useWorker();
   const isConnected = useIsConnected();
   const locationAccess = useLocationAccess();
-  return online && isConnected && locationAccess === 'granted';
+  return online && isConnected && canReadLocation(locationAccess);
 }
 
 /** Stores an online worker's location every 60 s. Returns the error of the last attempt, or null. */
 export function usePeriodicLocation(): Error | null {
   const { location } = useServices();
   const isTracking = useIsTracking();
-  const { mutate: updateWorker } = useUpdateWorker();
+  const storePosition = useStorePosition();
 
   const { error } = useQuery({
     queryKey: ['position'],
@@ -33,7 +44,7 @@ export function usePeriodicLocation(): Error | null {
     refetchInterval: UPDATE_INTERVAL_MS,
     async queryFn({ signal }) {
       const position = await requestPosition(location);
-      if (!signal.aborted) updateWorker({ lastLocation: createLocationUpdate(position) });
+      if (!signal.aborted) storePosition(position);
       return position;
     },
   });
@@ -44,17 +55,15 @@ export function usePeriodicLocation(): Error | null {
 export function useLocationTracking(): void {
   const { location } = useServices();
   const isTracking = useIsTracking();
-  const { mutate: updateWorker } = useUpdateWorker();
+  const storePosition = useStorePosition();
   usePeriodicLocation();
 
   useEffect(() => {
     if (!isTracking) return;
     const subscription = location
-      .watchPosition(UPDATE_DISTANCE_METERS, (position) =>
-        updateWorker({ lastLocation: createLocationUpdate(position) }),
-      )
+      .watchPosition(UPDATE_DISTANCE_METERS, (position) => storePosition(position))
       // The periodic request fails for the same cause, and Home shows its error.
       .catch(() => null);
     return () => void subscription.then((unsubscribe) => unsubscribe?.());
-  }, [isTracking, location, updateWorker]);
+  }, [isTracking, location, storePosition]);
 }

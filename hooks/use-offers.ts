@@ -3,24 +3,31 @@ import { useEffect, useState } from 'react';
 
 import { useWorker } from '@/context/worker-session';
 import { type Offer, sortOffers } from '@/domain/matching';
+import { HOUR_MS } from '@/domain/time';
 import { createFirstItemListener, createListListener } from '@/lib/api/listeners';
 import { queryOffer, queryOffers } from '@/lib/api/offers';
 import { getSkippedTaskIds } from '@/lib/outbox/task-progress';
 
 import type { QueryState } from './query-state';
+import { useClockOffsetMs } from './use-clock-offset';
 import { useListener } from './use-listener';
 import { useOutboxState } from './use-outbox';
+
+// A clock that is weeks behind would overflow the timer, which then fires at once.
+const MAX_TIMER_DELAY_MS = HOUR_MS;
 
 /** The server removes an expired offer up to a minute late. This renders once per expiry. */
 function useUnexpiredOffers(offers: Offer[]): Offer[] {
   const [nowMs, setNowMs] = useState(Date.now);
-  const unexpiredOffers = offers.filter(({ expiresAt }) => expiresAt.getTime() > nowMs);
-  const nextExpiryMs = Math.min(...unexpiredOffers.map(({ expiresAt }) => expiresAt.getTime()));
+  const clockOffsetMs = useClockOffsetMs();
+  const getDeviceExpiryMs = (offer: Offer): number => offer.expiresAt.getTime() - clockOffsetMs;
+  const unexpiredOffers = offers.filter((offer) => getDeviceExpiryMs(offer) > nowMs);
+  const nextExpiryMs = Math.min(...unexpiredOffers.map(getDeviceExpiryMs));
 
   useEffect(() => {
     if (nextExpiryMs === Infinity) return;
     const updateNow = (): void => setNowMs(Date.now());
-    const timer = setTimeout(updateNow, nextExpiryMs - Date.now());
+    const timer = setTimeout(updateNow, Math.min(nextExpiryMs - Date.now(), MAX_TIMER_DELAY_MS));
     const unsubscribe = focusManager.subscribe(updateNow);
     return () => {
       clearTimeout(timer);

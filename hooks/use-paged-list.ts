@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
 import { createPageListener, type ListQuery, type Page } from '@/lib/api/listeners';
+import { FIRST_PAGE_SIZE } from '@/lib/api/page-sizes';
 
 import type { QueryState } from './query-state';
 import { useListener } from './use-listener';
-
-export const FIRST_PAGE_SIZE = 20;
 
 export interface PagedListState<T> extends QueryState<Page<T>> {
   isLoadingMore: boolean;

@@ -7,10 +7,12 @@ export interface Permission {
   /** Undefined until the first read. It is read again on return from the system settings. */
   status: PermissionStatus | undefined;
   requestPermission(): void;
+  /** Android reports an expired one-time permission as denied, although it can prompt again. */
+  requestOrOpenSettings(): void;
 }
 
 export function usePermission(serviceName: 'location' | 'camera' | 'push'): Permission {
-  const service = useServices()[serviceName];
+  const { [serviceName]: service, links } = useServices();
   const queryClient = useQueryClient();
   const queryKey = ['permission', serviceName];
   const { data: status } = useQuery({ queryKey, queryFn: () => service.getPermission() });
@@ -18,5 +20,14 @@ export function usePermission(serviceName: 'location' | 'camera' | 'push'): Perm
     mutationFn: () => service.requestPermission(),
     onSuccess: (newStatus) => queryClient.setQueryData(queryKey, newStatus),
   });
-  return { status, requestPermission: mutate };
+
+  function requestOrOpenSettings(): void {
+    mutate(undefined, {
+      onSuccess(newStatus) {
+        if (newStatus !== 'granted') void links.openAppSettings();
+      },
+    });
+  }
+
+  return { status, requestPermission: mutate, requestOrOpenSettings };
 }

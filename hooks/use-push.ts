@@ -1,11 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/services';
 import { useWorker } from '@/context/worker-session';
-import { getPushRoute } from '@/lib/routes';
+import { openPushScreen } from '@/lib/routes';
 
 import { usePermission } from './use-permission';
 import { useUpdateWorker } from './use-update-worker';
@@ -48,5 +47,5 @@ export function usePush(): void {
   });
   useEffect(() => storeToken(), [pushToken]);
   useEffect(() => void push.createChannel(channelName), [push, channelName]);
-  useEffect(() => push.watchTaps((data) => router.navigate(getPushRoute(data))), [push]);
+  useEffect(() => push.watchTaps(openPushScreen), [push]);
 }

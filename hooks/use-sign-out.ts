@@ -19,7 +19,9 @@ export function useSignOut(): Mutation {
     async mutationFn() {
       if (account?.role === 'worker') {
         if (!isConnected) throw new AppError('network_unavailable', 'sign-out needs a connection');
-        await updateWorker(firestore, account.uid, { online: false, pushToken: null });
+        // Two writes: one that times out is still sent later, and must not clear the token then.
+        await updateWorker(firestore, account.uid, { online: false });
+        await updateWorker(firestore, account.uid, { pushToken: null });
       }
       await signOut(auth);
     },

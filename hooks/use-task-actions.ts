@@ -8,7 +8,7 @@ import type { UnfinishedReason } from '@/domain/proof';
 import { SECOND_MS } from '@/domain/time';
 import { findPosition } from '@/lib/location';
 import { type ActionDetails, createAction, getPhotoFileName } from '@/lib/outbox/actions';
-import { enqueueAction } from '@/lib/outbox/store';
+import { enqueueAction, enqueueWithPosition } from '@/lib/outbox/store';
 import { hashProofCode } from '@/lib/proof-code';
 
 import type { Mutation } from './use-callable';
@@ -54,17 +54,13 @@ export function useQueuePhotoProof(
   const { outbox } = useWorkerSession();
   return useMutation({
     async mutationFn(capture) {
-      const [base64, position] = await Promise.all([
-        photos.compressPhoto(capture.uri),
-        capture.position,
-      ]);
       const action = createAction(
         taskId,
-        { kind: 'photo', unfinishedReason, position },
+        { kind: 'photo', unfinishedReason, position: null },
         capture.capturedAt,
       );
-      await files.writeFile(getPhotoFileName(action), base64);
-      await enqueueAction(outbox, action);
+      await files.writeFile(getPhotoFileName(action), await photos.compressPhoto(capture.uri));
+      await enqueueWithPosition(outbox, action, capture.position);
     },
     onSuccess,
   });

@@ -39,13 +39,17 @@ export function joinDetails(...details: (string | null | undefined)[]): string {
 export function createFormatters(t: TFunction, language: Language): Formatters {
   const locale = language === 'hi' ? 'hi' : 'en';
 
+  function formatHours(hours: number): string {
+    return hours === 1 ? t('units.oneHour') : t('units.hours', { hours });
+  }
+
   function formatDuration(totalMinutes: number): string {
     const hours = Math.floor(totalMinutes / 60);
     const minutes = totalMinutes % 60;
     if (hours === 0) return t('units.minutes', { minutes });
     return minutes === 0
-      ? t('units.hours', { hours })
-      : t('units.hoursMinutes', { hours, minutes });
+      ? formatHours(hours)
+      : `${formatHours(hours)} ${t('units.minutes', { minutes })}`;
   }
 
   return {
@@ -59,8 +63,7 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
       return time.format(isThisYear ? 'D MMM, h:mm A' : 'D MMM YYYY, h:mm A');
     },
     formatCountdown(remainingMs) {
-      if (remainingMs >= HOUR_MS)
-        return t('units.hours', { hours: Math.round(remainingMs / HOUR_MS) });
+      if (remainingMs >= HOUR_MS) return formatHours(Math.round(remainingMs / HOUR_MS));
       const minutes = Math.floor(remainingMs / MINUTE_MS);
       const seconds = Math.floor((remainingMs % MINUTE_MS) / SECOND_MS);
       return `${minutes}:${String(seconds).padStart(2, '0')}`;

@@ -40,7 +40,7 @@ export function getStaffLedgerRoute({ taskId, withdrawalId = '' }: LedgerEntry):
   return taskId ? getStaffRoute('tasks', taskId) : getStaffRoute('withdrawals', withdrawalId);
 }
 
-export function getPushRoute({ event, subjectId }: PushData): Href {
+function getPushRoute({ event, subjectId }: PushData): Href {
   switch (event) {
     case 'task_nearby':
       return getOfferRoute(subjectId);
@@ -69,4 +69,11 @@ export function goBack(): void {
 
 export function goHome(): void {
   router.dismissTo('/home');
+}
+
+export function openPushScreen(data: PushData): void {
+  const route = getPushRoute(data);
+  // `navigate` would put a second tab navigator on the stack.
+  if (route === '/home') goHome();
+  else router.navigate(route);
 }

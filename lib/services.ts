@@ -35,6 +35,8 @@ export interface OperatorConfig {
 export interface LocationService extends PermissionService {
   /** Resolves to whether the phone's location services are switched on. */
   isEnabled(): Promise<boolean>;
+  /** Resolves to whether the permission covers only an approximate location. */
+  isApproximate(): Promise<boolean>;
   /** May never settle: the caller applies a timeout. */
   getPosition(): Promise<DevicePosition>;
   watchPosition(
@@ -71,6 +73,8 @@ export interface ImagePickerService {
 export interface PhotoService {
   /** Resolves to a base64 JPEG within `MAX_PHOTO_EDGE_PX` and `MAX_PHOTO_BYTES`. */
   compressPhoto(uri: string): Promise<string>;
+  /** Deletes the temporary files of the camera and the image picker. */
+  deleteOriginals(): Promise<void>;
 }
 
 /** Files that survive a restart and the clearing of the cache directory. */

@@ -3,19 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { useServices } from '@/context/services';
-import type { LocationAccess } from '@/hooks/use-location-access';
+import { useLocationAccess } from '@/hooks/use-location-access';
 import { usePermission } from '@/hooks/use-permission';
 
-export function LocationNotice({ access }: { access: LocationAccess }): ReactNode {
+/** Explains what prevents an exact location, and opens the setting that fixes it. */
+export function LocationNotice(): ReactNode {
   const { t } = useTranslation();
   const { links } = useServices();
-  const { requestPermission } = usePermission('location');
+  const access = useLocationAccess();
+  const { requestPermission, requestOrOpenSettings } = usePermission('location');
   if (access === 'granted' || access === 'loading') return null;
 
+  const label = t('common.openSettings');
   const actions = {
     undetermined: { label: t('location.allow'), onPress: requestPermission },
-    denied: { label: t('common.openSettings'), onPress: () => links.openAppSettings() },
-    switched_off: { label: t('common.openSettings'), onPress: () => links.openLocationSettings() },
+    denied: { label, onPress: requestOrOpenSettings },
+    approximate: { label, onPress: () => links.openAppSettings() },
+    switched_off: { label, onPress: () => links.openLocationSettings() },
   };
   return (
     <Notice

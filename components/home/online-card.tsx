@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useIsConnected } from '@/context/network';
 import { useWorker } from '@/context/worker-session';
 import { getWorkError, isIdleOffline } from '@/domain/worker';
-import { useLocationAccess } from '@/hooks/use-location-access';
+import { canReadLocation, useLocationAccess } from '@/hooks/use-location-access';
 import { usePeriodicLocation } from '@/hooks/use-location-tracking';
 import { useSetOnline } from '@/hooks/use-set-online';
 import { createThemedStyles, RADIUS, SPACING } from '@/lib/theme';
@@ -30,7 +30,7 @@ export function OnlineCard(): ReactNode {
 
   const { online } = worker;
   const canWork = getWorkError(worker) === null;
-  const canToggle = isConnected && (online || (canWork && locationAccess === 'granted'));
+  const canToggle = isConnected && (online || (canWork && canReadLocation(locationAccess)));
   const onlineHint = worker.pushToken === null ? t('home.keepAppOpen') : t('home.onlineHint');
 
   function toggleOnline(): void {
@@ -62,7 +62,7 @@ export function OnlineCard(): ReactNode {
           <View style={styles.thumb} />
         </View>
       </Touchable>
-      {canWork ? <LocationNotice access={locationAccess} /> : <AccountNotice />}
+      {canWork ? <LocationNotice /> : <AccountNotice />}
       {canWork && isIdleOffline(worker) && <Notice tone="info" text={t('home.idleOffline')} />}
       <ErrorNotice error={setOnline.error ?? trackingError} />
     </>

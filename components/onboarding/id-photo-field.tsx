@@ -35,7 +35,7 @@ function UploadStatus({
         <ProgressBar fraction={STAGE_FRACTIONS[stage]} />
         <Row>
           <ActivityIndicator aria-busy />
-          <Caption aria-live="polite">{t(`verification.${stage}`)}</Caption>
+          <Caption accessibilityLiveRegion="polite">{t(`verification.${stage}`)}</Caption>
         </Row>
       </>
     );

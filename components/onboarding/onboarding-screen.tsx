@@ -1,17 +1,24 @@
 import { type Href, router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { SignOutButton } from '@/components/account/sign-out-button';
 import { HelpButton } from '@/components/support/help-button';
 import { StepBar } from '@/components/ui/app-bar';
+import { Button } from '@/components/ui/button';
+import { ErrorNotice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
+import { useWorker } from '@/context/worker-session';
+import { useSignOut } from '@/hooks/use-sign-out';
 
 const STEP_ROUTES: Href[] = ['/profile-setup', '/payout-setup', '/verification'];
 
 type Props = ComponentProps<typeof Screen> & { stepNumber: 1 | 2 | 3 };
 
 export function OnboardingScreen({ stepNumber, ...screenProps }: Props): ReactNode {
-  const previousRoute = STEP_ROUTES[stepNumber - 2];
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const exitRoute = useWorker().status === 'rejected' ? '/home' : undefined;
+  const previousRoute = STEP_ROUTES[stepNumber - 2] ?? exitRoute;
   return (
     <Screen
       {...screenProps}
@@ -23,7 +30,14 @@ export function OnboardingScreen({ stepNumber, ...screenProps }: Props): ReactNo
           onBack={previousRoute ? () => router.dismissTo(previousRoute) : undefined}
           accessory={
             <HelpButton>
-              <SignOutButton />
+              <ErrorNotice error={signOut.error} />
+              <Button
+                variant="danger"
+                icon="signOut"
+                label={t('profile.signOut')}
+                isLoading={signOut.isPending}
+                onPress={signOut.mutate}
+              />
             </HelpButton>
           }
         />

@@ -3,8 +3,6 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { PrivacySummary } from '@/components/support/privacy-summary';
-import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { NetworkButton } from '@/components/ui/network-button';
 import { Notice } from '@/components/ui/notice';
@@ -12,52 +10,21 @@ import { OptionGroup } from '@/components/ui/option-group';
 import { PageHeading } from '@/components/ui/section';
 import { Caption } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import {
-  ID_NUMBER_PARSERS,
-  ID_PHOTO_FIELDS,
-  ID_TYPES,
-  type Verification,
-} from '@/domain/verification';
+import { ID_NUMBER_PARSERS, ID_PHOTO_FIELDS, ID_TYPES } from '@/domain/verification';
 import { useCallable } from '@/hooks/use-callable';
-import type { VerificationDraftStore } from '@/hooks/use-verification-draft';
 import { isBlank } from '@/lib/forms';
 
+import type { Application } from './application-gate';
 import { IdPhotoField } from './id-photo-field';
 import { OnboardingScreen } from './onboarding-screen';
 import { RejectionNotice } from './rejection-notice';
 
-type Props = { draftStore: VerificationDraftStore; previous: Verification | null };
-
-function ConsentScreen({ onConsent }: { onConsent(): void }): ReactNode {
+export function VerificationForm({ draftStore, previous, consentedAt }: Application): ReactNode {
   const { t } = useTranslation();
-  return (
-    <OnboardingScreen
-      stepNumber={3}
-      footer={<Button label={t('verification.consent')} onPress={onConsent} />}
-    >
-      <PageHeading
-        title={t('verification.consentTitle')}
-        description={t('verification.consentText')}
-      />
-      <PrivacySummary />
-    </OnboardingScreen>
-  );
-}
-
-export function VerificationForm({ draftStore, previous }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { idType, consentedAt, idFrontKey, idBackKey, selfieKey } = useStore(draftStore);
+  const { idType, idFrontKey, idBackKey, selfieKey } = useStore(draftStore);
   const { control, handleSubmit, clearErrors } = useForm({ defaultValues: { idNumber: '' } });
   const { isSubmitted } = useFormState({ control });
   const submitVerification = useCallable('submitVerification');
-
-  if (consentedAt === null) {
-    return (
-      <ConsentScreen
-        onConsent={() => draftStore.updateState({ consentedAt: new Date().toISOString() })}
-      />
-    );
-  }
 
   const previousNumber = previous?.idType === idType ? previous.idNumberMasked : null;
   const hasPhotos = idFrontKey !== null && idBackKey !== null && selfieKey !== null;

@@ -11,11 +11,10 @@ import { Text } from '@/components/ui/text';
 import { LedgerRow } from '@/components/wallet/ledger-row';
 import { usePagedList } from '@/hooks/use-paged-list';
 import type { ListQuery } from '@/lib/api/listeners';
+import { RECENT_ITEM_COUNT } from '@/lib/api/page-sizes';
 import { queryWorkerTasks } from '@/lib/api/tasks';
 import { queryLedger } from '@/lib/api/wallet';
 import { getStaffLedgerRoute, getStaffRoute } from '@/lib/routes';
-
-export const RECENT_ITEM_COUNT = 5;
 
 type RecentListProps<T> = {
   title: string;

@@ -5,9 +5,6 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { useDocument } from '@/hooks/use-listener';
 import { joinDetails } from '@/lib/formatters';
 
-/** A row costs three reads: its item, its worker, and the security rules' reviewer lookup. */
-export const WORKER_ITEM_PAGE_SIZE = 9;
-
 type Props = ComponentProps<typeof MenuRow> & { workerId: string };
 
 /** A queue row whose description starts with the name of its worker. */

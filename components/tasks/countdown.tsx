@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconLabel } from '@/components/ui/icon-label';
 import { useFormatters } from '@/context/language';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { useClockOffsetMs } from '@/hooks/use-clock-offset';
 import { useNow } from '@/hooks/use-now';
 
 const URGENT_THRESHOLD_MS = 5 * MINUTE_MS;
@@ -12,7 +13,8 @@ const URGENT_THRESHOLD_MS = 5 * MINUTE_MS;
 export function Countdown({ expiresAt }: { expiresAt: Date }): ReactNode {
   const { t } = useTranslation();
   const { formatCountdown } = useFormatters();
-  const remainingMs = Math.max(0, expiresAt.getTime() - useNow(SECOND_MS).getTime());
+  const serverNowMs = useNow(SECOND_MS).getTime() + useClockOffsetMs();
+  const remainingMs = Math.max(0, expiresAt.getTime() - serverNowMs);
   return (
     <IconLabel
       icon="pending"

@@ -26,7 +26,7 @@ export function CurrentStepCard({ task, step }: { task: Task; step: Step }): Rea
         <Caption>
           {t('common.stepOf', { stepNumber: step.index + 1, stepCount: task.steps.length })}
         </Caption>
-        <Text role="heading" aria-live="polite" variant="appBar">
+        <Text role="heading" accessibilityLiveRegion="polite" variant="appBar">
           {formatStep(step)}
         </Text>
         <Text color="secondaryText">{point.label}</Text>

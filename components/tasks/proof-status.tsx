@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import { useIsConnected } from '@/context/network';
+import { useOutboxState } from '@/hooks/use-outbox';
 import type { TaskProgress } from '@/lib/outbox/task-progress';
 
 /** Reports a proof that is not yet answered, or a code that was wrong. */
@@ -12,13 +13,14 @@ export function ProofStatus({
   progress: TaskProgress;
 }): ReactNode {
   const { t } = useTranslation();
-  const isConnected = useIsConnected();
+  const { retryErrorCode } = useOutboxState();
+  const isSending = useIsConnected() && retryErrorCode === null;
   if (unsentProof !== null) {
     return (
       <Notice
         tone="info"
         icon="upload"
-        text={t(`active.${isConnected ? 'sending' : 'saved'}.${unsentProof}`)}
+        text={t(`active.${isSending ? 'sending' : 'saved'}.${unsentProof}`)}
       />
     );
   }

@@ -6,6 +6,7 @@ import { useFormatters } from '@/context/language';
 import { isOneOf } from '@/domain/is-one-of';
 import { formatRupees } from '@/domain/money';
 import { getClosingReason, type Task } from '@/domain/task';
+import { useOutboxState } from '@/hooks/use-outbox';
 
 import { TASK_STATUS_TONES } from './task-tones';
 
@@ -22,6 +23,7 @@ const OUTCOME_ICONS: Record<(typeof OUTCOME_STATUSES)[number], IconName> = {
 export function useTaskOutcome(task: Task): Result | null {
   const { t } = useTranslation();
   const { formatReason } = useFormatters();
+  const { sentActions } = useOutboxState();
   const { status } = task;
   if (!isOneOf(OUTCOME_STATUSES, status)) return null;
 
@@ -29,10 +31,13 @@ export function useTaskOutcome(task: Task): Result | null {
     amount: formatRupees(task.payPaise),
     reason: formatReason(getClosingReason(task) ?? ''),
   };
+  const hasLateProof = sentActions.some(
+    ({ action, outcome }) => action.taskId === task.id && outcome.status === 'cancelled',
+  );
   return {
     icon: OUTCOME_ICONS[status],
     tone: TASK_STATUS_TONES[status],
     title: t(`outcome.${status}.title`, variables),
-    text: t(`outcome.${status}.text`, variables),
+    text: t(hasLateProof ? 'outcome.cancelled.lateProofText' : `outcome.${status}.text`, variables),
   };
 }

@@ -23,7 +23,7 @@ export function FieldFrame({ label, hint, error, children }: Props): ReactNode {
       <Text variant="label">{label}</Text>
       {children}
       {isErrorCode(error?.message) ? (
-        <Caption role="alert" aria-live="polite" color="danger">
+        <Caption role="alert" accessibilityLiveRegion="polite" color="danger">
           {t(`errors.${error.message}`)}
         </Caption>
       ) : (

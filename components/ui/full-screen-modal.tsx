@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, SPACING } from '@/lib/theme';
@@ -8,6 +8,7 @@ import { createThemedStyles, SPACING } from '@/lib/theme';
 import { ContentBar } from './app-bar';
 import { IconButton } from './icon-button';
 import { Column } from './layout';
+import { ModalHost } from './modal-host';
 import { Text } from './text';
 
 type Props = { title: string; children: ReactNode; footer: ReactNode; onClose(): void };
@@ -18,12 +19,7 @@ export function FullScreenModal({ title, children, footer, onClose }: Props): Re
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalHost onBackPress={onClose}>
       <View style={[styles.modal, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <ContentBar>
           <Column grows>
@@ -36,7 +32,7 @@ export function FullScreenModal({ title, children, footer, onClose }: Props): Re
         <View style={styles.content}>{children}</View>
         <View style={styles.footer}>{footer}</View>
       </View>
-    </Modal>
+    </ModalHost>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { createThemedStyles, RADIUS, SPACING } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 import { Column } from './layout';
+import { ModalHost } from './modal-host';
 import { ErrorNotice } from './notice';
 import { Text } from './text';
 
@@ -18,7 +19,7 @@ type Props = {
   footer?: ReactNode;
   /** The failure of the footer's action. */
   error?: Error | null;
-  /** Stops a stray tap on the backdrop from discarding the input. */
+  /** Stops the backdrop and the Android back button from discarding the input. */
   hasInput?: boolean;
   onClose(): void;
 };
@@ -38,13 +39,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalHost onBackPress={hasInput ? Keyboard.dismiss : onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.backdrop, { paddingTop: insets.top + SPACING.gutter }]}
@@ -76,7 +71,7 @@ export function Sheet({
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalHost>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +19,7 @@ interface PayoutForm {
   isDirty: boolean;
   saveMethod: CallableMutation<'savePayoutMethod'>;
   submitForm(): void;
+  clearForm(): void;
 }
 
 const EMPTY_VALUES: PayoutValues = {
@@ -31,14 +32,24 @@ const EMPTY_VALUES: PayoutValues = {
 };
 
 export function usePayoutForm(onSaved: () => void): PayoutForm {
-  const { control, handleSubmit, reset } = useForm({ defaultValues: EMPTY_VALUES });
+  const { control, handleSubmit, reset, clearErrors } = useForm({ defaultValues: EMPTY_VALUES });
   const { isDirty } = useFormState({ control });
   const saveMethod = useCallable('savePayoutMethod', () => {
     reset();
     onSaved();
   });
   const submitForm = handleSubmit((values) => saveMethod.mutate(normalizePayoutDetails(values)));
-  return { control, isDirty, saveMethod, submitForm };
+
+  // A mismatch is shown on the second field, but can be corrected in the first.
+  const accountNumber = useWatch({ control, name: 'accountNumber' });
+  useEffect(() => clearErrors('repeatedAccountNumber'), [accountNumber, clearErrors]);
+
+  function clearForm(): void {
+    reset();
+    saveMethod.reset();
+  }
+
+  return { control, isDirty, saveMethod, submitForm, clearForm };
 }
 
 function BankFields({ control }: Pick<PayoutForm, 'control'>): ReactNode {

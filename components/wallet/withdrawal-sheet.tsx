@@ -21,6 +21,11 @@ export function WithdrawalSheet({ request, methodId, onClose }: Props): ReactNod
   const { payoutWorkingDays } = useServices().operator;
   const requestWithdrawal = useCallable('requestWithdrawal');
 
+  // Closing would look like a cancellation, but the request cannot be stopped.
+  function closeUnlessPending(): void {
+    if (!requestWithdrawal.isPending) onClose();
+  }
+
   function confirmWithdrawal(): void {
     requestWithdrawal.mutate(request, {
       onSuccess: ({ withdrawalId }) => router.replace(getWithdrawalRoute(withdrawalId)),
@@ -34,7 +39,7 @@ export function WithdrawalSheet({ request, methodId, onClose }: Props): ReactNod
         payoutTime: formatPayoutTime(payoutWorkingDays),
       })}
       error={requestWithdrawal.error}
-      onClose={onClose}
+      onClose={closeUnlessPending}
       footer={
         <NetworkButton
           label={t('withdraw.confirm')}

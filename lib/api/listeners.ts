@@ -5,7 +5,6 @@
 import { doc, type Firestore, limit, onSnapshot, type Query, query } from 'firebase/firestore';
 
 import type { ClientCollections } from '@/domain/collections';
-import { AppError } from '@/domain/errors';
 
 import type { Unsubscribe } from '../services';
 import { getCollection } from './firestore';
@@ -32,10 +31,6 @@ export interface Page<T> {
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function createOfflineError(): AppError {
-  return new AppError('network_unavailable', 'Firestore answered from its cache with no documents');
-}
-
 export function createDocumentListener<Name extends keyof ClientCollections>(
   name: Name,
   id: string,
@@ -49,7 +44,6 @@ export function createDocumentListener<Name extends keyof ClientCollections>(
         next(snapshot) {
           hasSynced ||= !snapshot.metadata.fromCache;
           if (hasSynced) onData(snapshot.data() ?? null);
-          else if (!snapshot.exists()) onError(createOfflineError());
         },
       });
     },
@@ -75,7 +69,6 @@ export function createListListener<T>({ key, build }: ListQuery<T>): Listener<T[
           );
           hasSynced ||= !snapshot.metadata.fromCache;
           if (hasSynced) onData([...documents.values()]);
-          else if (snapshot.empty) onError(createOfflineError());
         },
       });
     },

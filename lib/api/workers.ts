@@ -2,21 +2,22 @@ import {
   doc,
   type FieldValue,
   type Firestore,
+  getDocFromCache,
   getDocsFromServer,
   limit,
   query,
   serverTimestamp,
+  type Timestamp,
   updateDoc,
   where,
 } from 'firebase/firestore';
-import pTimeout from 'p-timeout';
 
 import { AppError } from '@/domain/errors';
-import { type Coordinates, roundCoordinates } from '@/domain/geo';
+import { type Coordinates, roundCoordinates, suppressJitter } from '@/domain/geo';
 import { SECOND_MS } from '@/domain/time';
 import type { Worker } from '@/domain/worker';
 
-import { getCollection } from './firestore';
+import { getCollection, waitForWrite } from './firestore';
 
 type LocationUpdate = Coordinates & { at: FieldValue };
 
@@ -28,25 +29,37 @@ export type WorkerUpdate = Partial<
   > & { lastLocation: LocationUpdate }
 >;
 
-const WRITE_TIMEOUT_MS = 15 * SECOND_MS;
+const CLOCK_OFFSET_PRECISION_MS = 10 * SECOND_MS;
 
 export function createLocationUpdate(position: Coordinates): LocationUpdate {
   return { ...roundCoordinates(position), at: serverTimestamp() };
 }
 
-/** After a timeout, Firestore still sends the write if the connection returns while the app runs. */
 export function updateWorker(
   firestore: Firestore,
   workerId: string,
   update: WorkerUpdate,
 ): Promise<void> {
-  return pTimeout(updateDoc(doc(firestore, 'workers', workerId), update), {
-    milliseconds: WRITE_TIMEOUT_MS,
-    message: new AppError(
-      'network_unavailable',
-      `workers/${workerId} was not written in ${WRITE_TIMEOUT_MS} ms`,
-    ),
+  return waitForWrite(updateDoc(doc(firestore, 'workers', workerId), update));
+}
+
+/** Stores `position`, and resolves to the server's time of that write minus the phone's time. */
+export async function storeLocation(
+  firestore: Firestore,
+  { id, lastLocation }: Worker,
+  position: Coordinates,
+): Promise<number> {
+  await updateWorker(firestore, id, {
+    lastLocation: createLocationUpdate(suppressJitter(position, lastLocation)),
   });
+
+  const snapshot = await getDocFromCache(doc(firestore, 'workers', id));
+  const storedAt: Timestamp = snapshot.get('lastLocation.at', { serverTimestamps: 'previous' });
+  // Rounding removes the network latency, so that a correct clock has no offset.
+  return (
+    Math.round((storedAt.toMillis() - Date.now()) / CLOCK_OFFSET_PRECISION_MS) *
+    CLOCK_OFFSET_PRECISION_MS
+  );
 }
 
 export async function fetchWorkerIdByPhone(firestore: Firestore, phone: string): Promise<string> {

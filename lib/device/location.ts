@@ -19,6 +19,11 @@ export const location: LocationService = {
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
   isEnabled: () => Location.hasServicesEnabledAsync(),
 
+  async isApproximate() {
+    const { android, ios } = await Location.getForegroundPermissionsAsync();
+    return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  },
+
   async getPosition() {
     // Lower accuracies do without GPS, so they give no position to a proof taken with no network.
     const options = { ...NO_SETTINGS_DIALOG, accuracy: Location.Accuracy.High };

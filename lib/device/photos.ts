@@ -1,9 +1,10 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE_PX } from '@/domain/media';
 import type { PhotoService } from '@/lib/services';
 
+const ORIGINALS_DIRECTORY_NAMES = ['Camera', 'ImagePicker'];
 const JPEG_QUALITIES = [0.7, 0.5, 0.3, 0.1];
 
 async function loadResizedImage(uri: string): Promise<ImageRef> {
@@ -42,6 +43,13 @@ export const photos: PhotoService = {
       throw new Error(`photo exceeds ${MAX_PHOTO_BYTES} bytes at the lowest JPEG quality`);
     } finally {
       image.release();
+    }
+  },
+
+  async deleteOriginals() {
+    for (const name of ORIGINALS_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
     }
   },
 };

@@ -47,22 +47,26 @@ export function startSender(store: OutboxStore, transport: Transport): Sender {
     sendNextAction();
   }
 
-  function scheduleRetry(): void {
+  function scheduleRetry(error: unknown): void {
     isSending = false;
     if (isStopped) return;
+    void store.updateState({ retryErrorCode: getErrorCode(error) });
     retryTimer = setTimeout(sendNextAction, retryDelayMs);
     retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
   function sendNextAction(): void {
-    const [action] = store.getState().queue;
-    if (!action || isSending || isStopped) return;
+    const { queue, heldActionId } = store.getState();
+    const [action] = queue;
+    if (!action || action.id === heldActionId || isSending || isStopped) return;
     clearTimeout(retryTimer);
     isSending = true;
     deliverAction(action).then(continueSending, scheduleRetry);
   }
 
-  const unsubscribe = store.subscribe(sendNextAction);
+  const unsubscribe = store.subscribe((state, previousState) => {
+    if (state.queue !== previousState.queue) sendNextAction();
+  });
   sendNextAction();
 
   return {

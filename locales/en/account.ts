@@ -56,7 +56,7 @@ export const accountTexts = {
     selfieKey: 'Selfie',
   },
   verification: {
-    consentTitle: 'Before you add your ID',
+    consentTitle: 'Before you add your details',
     consentText: 'This is how we handle your data.',
     consent: 'I agree',
     title: 'Verify your identity',

@@ -43,11 +43,11 @@ export const commonTexts = {
   units: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} hr',
-    hoursMinutes: '{{hours}} hr {{minutes}} min',
     approxKm: 'approx. {{km}} km',
     meters: '{{meters}} m',
     withinOneWorkingDay: 'within one working day',
     withinWorkingDays: 'within {{days}} working days',
+    oneHour: '1 hr',
   },
   camera: {
     open: 'Camera',

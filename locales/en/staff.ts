@@ -98,6 +98,8 @@ export const staffTexts = {
     confirmPaid: 'Record payment',
     paidConfirmation: 'Payment recorded',
     failedConfirmation: 'Failure recorded',
+    ownEarlierLock:
+      'You locked this on {{time}} and may have paid it. Check the bank statement before you pay.',
   },
   adjust: {
     title: 'Adjust balance',

@@ -24,6 +24,8 @@ export const tasksTexts = {
       'We need your location to find tasks near you. We use it only while the app is open.',
     denied: 'Location is not allowed, so we cannot find tasks near you. Allow it in settings.',
     switched_off: 'Your phone’s location is switched off. Switch it on to get tasks.',
+    approximate:
+      'Your location is only approximate, so photo proofs may wait for a review. Turn on precise location in settings.',
   },
   taskTypes: {
     delivery: 'Delivery',
@@ -137,7 +139,7 @@ export const tasksTexts = {
       code: 'Checking the code…',
     },
     saved: {
-      photo: 'Your photo is saved. It will be sent when you have internet.',
+      photo: 'Your photo is saved. Open the app with internet to send it.',
       code: 'The code is saved but not checked yet. We will check it when you have internet.',
     },
     unfinished: 'Can’t finish',
@@ -168,6 +170,7 @@ export const tasksTexts = {
     cancelled: {
       title: 'Task cancelled',
       text: 'Reason: {{reason}}',
+      lateProofText: 'We have your proof, and will check whether pay is due. Reason: {{reason}}',
     },
   },
   history: {

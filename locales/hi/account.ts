@@ -2,7 +2,7 @@ import type { accountTexts as english } from '../en/account';
 
 export const accountTexts: typeof english = {
   signIn: {
-    title: 'अपने पास के काम करें और कमाएँ',
+    title: 'आस-पास के काम करें और कमाएँ',
     payUpFront: 'काम लेने से पहले पैसे देखें',
     noShifts: 'न शिफ़्ट, न टारगेट',
     noFee: 'जुड़ने की कोई फ़ीस नहीं',
@@ -40,7 +40,7 @@ export const accountTexts: typeof english = {
     signOutText: 'दोबारा साइन इन करने के लिए नया SMS कोड लगेगा।',
     signOutConfirm: 'हाँ, साइन आउट करें',
     signOutUnsent:
-      'आपका कुछ काम अभी भेजा नहीं गया है। वह इसी फ़ोन में रहेगा और यहाँ दोबारा साइन इन करने पर चला जाएगा।',
+      'आपका कुछ काम अभी भेजा नहीं गया है। वह इसी फ़ोन में रहेगा और यहाँ दोबारा साइन इन करने पर भेज दिया जाएगा।',
   },
   vehicles: {
     none: 'कोई नहीं',
@@ -58,7 +58,7 @@ export const accountTexts: typeof english = {
     selfieKey: 'सेल्फ़ी',
   },
   verification: {
-    consentTitle: 'ID देने से पहले',
+    consentTitle: 'जानकारी देने से पहले',
     consentText: 'हम आपकी जानकारी ऐसे संभालते हैं।',
     consent: 'मुझे मंज़ूर है',
     title: 'अपनी पहचान पक्की करें',
@@ -67,7 +67,7 @@ export const accountTexts: typeof english = {
     idNumber: '{{idType}} नंबर',
     idNumberHint: 'हम पूरा नंबर कभी सेव नहीं करते।',
     keepNumberHint: '{{previousNumber}} ही रखना हो तो ख़ाली छोड़ दें।',
-    maskAadhaar: 'फ़ोटो के लिए मास्क्ड आधार लें या पहले 8 अंक ढक दें।',
+    maskAadhaar: 'फ़ोटो लेते समय आधार नंबर के पहले 8 अंक ढक दें, या मास्क्ड आधार दिखाएँ।',
     cardHint: 'अच्छी रोशनी में पूरा कार्ड दिखाएँ।',
     selfieHint: 'टोपी और काला चश्मा हटाकर कैमरे में देखें।',
     compressing: 'फ़ोटो तैयार हो रही है…',

@@ -44,12 +44,12 @@ export const commonTexts: typeof english = {
   },
   units: {
     minutes: '{{minutes}} मिनट',
-    hours: '{{hours}} घं.',
-    hoursMinutes: '{{hours}} घं. {{minutes}} मिनट',
+    hours: '{{hours}} घंटे',
     approxKm: 'लगभग {{km}} किमी',
     meters: '{{meters}} मीटर',
     withinOneWorkingDay: 'एक कामकाजी दिन में',
     withinWorkingDays: '{{days}} कामकाजी दिनों में',
+    oneHour: '1 घंटा',
   },
   camera: {
     open: 'कैमरा',

@@ -19,8 +19,8 @@ export const newTaskTexts: typeof english = {
     payHint: '{{minPay}} से {{maxPay}} तक',
     estMinutes: 'अंदाज़न कितने मिनट',
     expiry: 'कितनी देर खुला रहे',
-    recipient: 'लेने वाला',
-    recipientPhone: 'लेने वाले का मोबाइल (ज़रूरी नहीं)',
+    recipient: 'ग्राहक',
+    recipientPhone: 'ग्राहक का मोबाइल (ज़रूरी नहीं)',
     recipientPhoneHint: 'इस पर SMS से कोड जाएगा। काम लेने के बाद वर्कर कॉल कर सकेगा।',
     addStep: 'स्टेप जोड़ें',
     extraStep: 'नया स्टेप {{stepNumber}}',
@@ -32,9 +32,9 @@ export const newTaskTexts: typeof english = {
     postedText: 'पास के वर्कर अब इसे ले सकते हैं।',
     proofCode: 'सबूत का कोड',
     sms: {
-      sent: 'यह कोड लेने वाले को SMS से भेज दिया गया है।',
-      failed: 'SMS नहीं गया। यह कोड लेने वाले को ख़ुद बताएँ। यह दोबारा नहीं दिखेगा।',
-      not_required: 'यह कोड लेने वाले को बताएँ। यह दोबारा नहीं दिखेगा।',
+      sent: 'यह कोड ग्राहक को SMS से भेज दिया गया है।',
+      failed: 'SMS नहीं गया। यह कोड ग्राहक को ख़ुद बताएँ। यह दोबारा नहीं दिखेगा।',
+      not_required: 'यह कोड ग्राहक को बताएँ। यह दोबारा नहीं दिखेगा।',
     },
   },
 };

@@ -62,7 +62,7 @@ export const staffTexts: typeof english = {
     },
     proofs: {
       title: 'सबूत जाँचें',
-      approve: 'मंज़ूर करें',
+      approve: 'मंज़ूर करके पैसे दें',
       approveConfirmation: 'सबूत मंज़ूर हुआ',
       rejectConfirmation: 'सबूत नामंज़ूर हुआ',
     },
@@ -80,7 +80,7 @@ export const staffTexts: typeof english = {
     match: 'मिलता है',
     partial: 'कुछ मिलता है',
     different: 'अलग है',
-    cannot_compare: 'मिला नहीं सकते',
+    cannot_compare: 'तुलना नहीं हो सकती',
   },
   transfer: {
     lock: 'लॉक करके जानकारी देखें',
@@ -99,6 +99,7 @@ export const staffTexts: typeof english = {
     confirmPaid: 'पेमेंट दर्ज करें',
     paidConfirmation: 'पेमेंट दर्ज हो गया',
     failedConfirmation: 'फ़ेल पेमेंट दर्ज हो गया',
+    ownEarlierLock: 'आपने इसे {{time}} पर लॉक किया था, शायद पैसे जा चुके हों। भेजने से पहले बैंक स्टेटमेंट देख लें।',
   },
   adjust: {
     title: 'अलग से पैसे दें',

@@ -15,7 +15,7 @@ export const supportTexts: typeof english = {
     taskAttached: 'आपका काम इस मैसेज के साथ जुड़ा है।',
     urgent: 'अभी मदद चाहिए?',
     send: 'भेजें',
-    sentTitle: 'मैसेज चला गया',
+    sentTitle: 'मैसेज भेज दिया गया',
     sentText: 'हमारा जवाब आपके मैसेज के नीचे दिखेगा।',
     tickets: 'आपके मैसेज',
     viewTickets: 'अपने मैसेज देखें',
@@ -64,7 +64,7 @@ export const supportTexts: typeof english = {
     deletionText: 'कभी भी प्रोफ़ाइल में प्राइवेसी पर जाएँ, या हमें कॉल या ईमेल करें।',
     delete: 'मेरा अकाउंट डिलीट करें',
     confirmTitle: 'अकाउंट डिलीट करें?',
-    confirmText: 'आपको आगे कोई काम नहीं मिलेगा। यह वापस नहीं हो सकता।',
+    confirmText: 'आपको आगे कोई काम नहीं मिलेगा। डिलीट हुआ अकाउंट वापस नहीं मिलेगा।',
     confirm: 'हाँ, डिलीट करें',
     deletedTitle: 'क्या मिटेगा',
     deletedText:

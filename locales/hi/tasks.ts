@@ -11,8 +11,8 @@ export const tasksTexts: typeof english = {
     offlineHint: 'जब मन हो, तब काम करें।',
     idleOffline: '2 घंटे तक आपकी लोकेशन नहीं मिली, इसलिए हमने आपको ऑफ़लाइन कर दिया।',
     today: 'आज की कमाई',
-    offers: 'आपके पास के काम',
-    noOffers: 'अभी आपके पास कोई काम नहीं है।',
+    offers: 'आस-पास के काम',
+    noOffers: 'अभी आस-पास कोई काम नहीं है।',
     goOnline: 'पास के काम देखने के लिए ऑनलाइन हो जाएँ।',
     viewStatus: 'स्थिति देखें',
     viewDetails: 'पूरी जानकारी देखें',
@@ -25,6 +25,8 @@ export const tasksTexts: typeof english = {
     undetermined: 'पास के काम ढूँढने के लिए आपकी लोकेशन चाहिए। यह सिर्फ़ ऐप खुला होने पर ली जाती है।',
     denied: 'लोकेशन की इजाज़त नहीं है, इसलिए पास के काम नहीं मिल सकते। सेटिंग में इजाज़त दें।',
     switched_off: 'आपके फ़ोन की लोकेशन बंद है। काम पाने के लिए इसे चालू करें।',
+    approximate:
+      'आपकी सटीक लोकेशन बंद है, इसलिए फ़ोटो वाले सबूत जाँच में रुक सकते हैं। सेटिंग में सटीक लोकेशन चालू करें।',
   },
   taskTypes: {
     delivery: 'डिलीवरी',
@@ -36,7 +38,7 @@ export const tasksTexts: typeof english = {
   taskTypeHints: {
     delivery: 'ग्राहक तक पार्सल पहुँचाएँ',
     pickup_drop: 'सामान एक जगह से दूसरी जगह ले जाएँ',
-    buy_deliver: 'दुकान से पहले से पेड ऑर्डर लाएँ',
+    buy_deliver: 'दुकान से ऑर्डर लाएँ, पैसे नहीं देने हैं',
     queue: 'किसी की जगह लाइन में लगें',
     photo: 'किसी दुकान या जगह की फ़ोटो लें',
   },
@@ -61,8 +63,8 @@ export const tasksTexts: typeof english = {
     mocked_location: 'लोकेशन नकली लोकेशन वाले ऐप से आई',
     wrong_code: 'कोड ग़लत निकला',
     shop_closed: 'दुकान बंद है',
-    recipient_absent: 'लेने वाला मौजूद नहीं है',
-    no_code: 'लेने वाले के पास कोड नहीं है',
+    recipient_absent: 'ग्राहक मौजूद नहीं है',
+    no_code: 'ग्राहक के पास कोड नहीं है',
   },
   steps: {
     go_to_pickup: 'पिकअप की जगह पर जाएँ',
@@ -71,12 +73,12 @@ export const tasksTexts: typeof english = {
     go_to_drop: 'ड्रॉप की जगह पर जाएँ',
     collect_parcel: 'पार्सल लें',
     collect_item: 'सामान लें',
-    collect_prepaid_order: 'पहले से पेड ऑर्डर लें',
-    hand_over: 'लेने वाले को दे दें',
+    collect_prepaid_order: 'ऑर्डर लें (पैसे दिए जा चुके हैं)',
+    hand_over: 'ग्राहक को दे दें',
     join_queue: 'लाइन में लगें',
     wait_for_turn: 'अपनी बारी आने तक रुकें',
     take_photo: 'सबूत के लिए फ़ोटो लें',
-    enter_code: 'लेने वाले से कोड पूछें',
+    enter_code: 'ग्राहक से कोड पूछें',
   },
   task: {
     title: 'काम',
@@ -99,7 +101,7 @@ export const tasksTexts: typeof english = {
     seeOthers: 'दूसरे काम देखें',
   },
   skip: {
-    label: 'छोड़ें',
+    label: 'नहीं चाहिए',
     title: 'क्यों छोड़ रहे हैं?',
     leaveTitle: 'काम क्यों छोड़ रहे हैं?',
     noPenalty: 'कोई जुर्माना नहीं है। आपकी कमाई और आगे के कामों पर कोई असर नहीं होगा।',
@@ -125,11 +127,11 @@ export const tasksTexts: typeof english = {
     title: 'चालू काम',
     arrived: 'पहुँच गए',
     done: 'हो गया',
-    directions: 'रास्ता देखें',
-    callRecipient: 'कॉल करें',
+    directions: 'रास्ता',
+    callRecipient: 'ग्राहक को कॉल',
     openCamera: 'कैमरा खोलें',
     photoHint: 'फ़ोटो काम की जगह पर ही लें।',
-    codeLabel: 'लेने वाले का कोड',
+    codeLabel: 'ग्राहक का कोड',
     submitCode: 'कोड जमा करें',
     wrongCode: 'कोड ग़लत है। बचे हुए मौके: {{remainingAttemptCount}}',
     sending: {
@@ -137,7 +139,7 @@ export const tasksTexts: typeof english = {
       code: 'कोड की जाँच हो रही है…',
     },
     saved: {
-      photo: 'आपकी फ़ोटो सेव है। इंटरनेट आने पर चली जाएगी।',
+      photo: 'आपकी फ़ोटो सेव है। इंटरनेट आने पर ऐप खोलें, तब यह भेजी जाएगी।',
       code: 'कोड सेव है, पर अभी जाँचा नहीं गया। इंटरनेट आने पर जाँच होगी।',
     },
     unfinished: 'पूरा नहीं हो रहा',
@@ -167,6 +169,7 @@ export const tasksTexts: typeof english = {
     cancelled: {
       title: 'काम कैंसल हो गया',
       text: 'वजह: {{reason}}',
+      lateProofText: 'आपका सबूत हमें मिल गया है। हम देखेंगे कि इसके पैसे बनते हैं या नहीं। वजह: {{reason}}',
     },
   },
   history: {

@@ -2,7 +2,7 @@ import type { accountTexts as english } from '../en/account';
 
 export const accountTexts: typeof english = {
   signIn: {
-    title: 'Apne paas ke task karein aur kamayein',
+    title: 'Aas-paas ke task karein aur kamayein',
     payUpFront: 'Task lene se pehle paise dekhein',
     noShifts: 'Na shift, na target',
     noFee: 'Judne ki koi fees nahi',
@@ -40,7 +40,7 @@ export const accountTexts: typeof english = {
     signOutText: 'Dobara sign in karne ke liye naya SMS code lagega.',
     signOutConfirm: 'Haan, sign out karein',
     signOutUnsent:
-      'Aapka kuch kaam abhi bheja nahi gaya hai. Woh isi phone mein rahega aur yahan dobara sign in karne par chala jayega.',
+      'Aapka kuch kaam abhi bheja nahi gaya hai. Woh isi phone mein rahega aur yahan dobara sign in karne par bhej diya jayega.',
   },
   vehicles: {
     none: 'Koi nahi',
@@ -58,7 +58,7 @@ export const accountTexts: typeof english = {
     selfieKey: 'Selfie',
   },
   verification: {
-    consentTitle: 'ID dene se pehle',
+    consentTitle: 'Details dene se pehle',
     consentText: 'Hum aapka data aise sambhalte hain.',
     consent: 'Mujhe manzoor hai',
     title: 'Apni pehchaan verify karein',
@@ -67,7 +67,8 @@ export const accountTexts: typeof english = {
     idNumber: '{{idType}} number',
     idNumberHint: 'Hum poora number kabhi save nahi karte.',
     keepNumberHint: '{{previousNumber}} hi rakhna ho to khaali chhod dein.',
-    maskAadhaar: 'Photo ke liye masked Aadhaar lein ya pehle 8 digit dhak dein.',
+    maskAadhaar:
+      'Photo lete samay Aadhaar ke pehle 8 digit dhak dein, ya masked Aadhaar dikhayein.',
     cardHint: 'Achhi roshni mein poora card dikhayein.',
     selfieHint: 'Topi aur kaala chashma hatakar camera mein dekhein.',
     compressing: 'Photo taiyaar ho rahi hai…',

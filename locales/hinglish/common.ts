@@ -45,11 +45,11 @@ export const commonTexts: typeof english = {
   units: {
     minutes: '{{minutes}} min',
     hours: '{{hours}} hr',
-    hoursMinutes: '{{hours}} hr {{minutes}} min',
     approxKm: 'lagbhag {{km}} km',
     meters: '{{meters}} m',
     withinOneWorkingDay: 'ek working day mein',
     withinWorkingDays: '{{days}} working days mein',
+    oneHour: '1 hr',
   },
   camera: {
     open: 'Camera',

@@ -19,8 +19,8 @@ export const newTaskTexts: typeof english = {
     payHint: '{{minPay}} se {{maxPay}} tak',
     estMinutes: 'Andaazan kitne minute',
     expiry: 'Kitni der khula rahe',
-    recipient: 'Lene wala',
-    recipientPhone: 'Lene wale ka mobile (optional)',
+    recipient: 'Customer',
+    recipientPhone: 'Customer ka mobile (optional)',
     recipientPhoneHint: 'Is par SMS se code jayega. Task lene ke baad worker call kar sakega.',
     addStep: 'Step jodein',
     extraStep: 'Extra step {{stepNumber}}',
@@ -32,9 +32,9 @@ export const newTaskTexts: typeof english = {
     postedText: 'Paas ke workers ab ise le sakte hain.',
     proofCode: 'Proof code',
     sms: {
-      sent: 'Yeh code lene wale ko SMS se bhej diya gaya hai.',
-      failed: 'SMS nahi gaya. Yeh code lene wale ko khud batayein. Yeh dobara nahi dikhega.',
-      not_required: 'Yeh code lene wale ko batayein. Yeh dobara nahi dikhega.',
+      sent: 'Yeh code customer ko SMS se bhej diya gaya hai.',
+      failed: 'SMS nahi gaya. Yeh code customer ko khud batayein. Yeh dobara nahi dikhega.',
+      not_required: 'Yeh code customer ko batayein. Yeh dobara nahi dikhega.',
     },
   },
 };

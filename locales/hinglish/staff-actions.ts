@@ -47,7 +47,7 @@ export const staffActionsTexts: typeof english = {
     deletion: {
       label: 'Account delete karein',
       title: 'Yeh account delete karein?',
-      text: 'ID ki photos turant aur baaki personal data 30 din mein mit jayega. Balance bhej diya jayega aur hisaab rahega. Yeh wapas nahi ho sakta.',
+      text: 'ID ki photos turant aur baaki personal data 30 din mein mit jayega. Balance bhej diya jayega aur hisaab rahega. Delete hua account wapas nahi milega.',
       confirm: 'Haan, delete karein',
     },
   },

@@ -62,7 +62,7 @@ export const staffTexts: typeof english = {
     },
     proofs: {
       title: 'Proof check karein',
-      approve: 'Accept karein',
+      approve: 'Accept aur pay',
       approveConfirmation: 'Proof accept hua',
       rejectConfirmation: 'Proof reject hua',
     },
@@ -80,7 +80,7 @@ export const staffTexts: typeof english = {
     match: 'Milta hai',
     partial: 'Kuch milta hai',
     different: 'Alag hai',
-    cannot_compare: 'Mila nahi sakte',
+    cannot_compare: 'Compare nahi ho sakta',
   },
   transfer: {
     lock: 'Lock karke details dekhein',
@@ -100,6 +100,8 @@ export const staffTexts: typeof english = {
     confirmPaid: 'Payment darj karein',
     paidConfirmation: 'Payment darj ho gaya',
     failedConfirmation: 'Fail payment darj ho gaya',
+    ownEarlierLock:
+      'Aapne ise {{time}} par lock kiya tha, shayad paise ja chuke hon. Bhejne se pehle bank statement dekh lein.',
   },
   adjust: {
     title: 'Extra paise dein',

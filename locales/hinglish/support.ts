@@ -15,7 +15,7 @@ export const supportTexts: typeof english = {
     taskAttached: 'Aapka task is message ke saath juda hai.',
     urgent: 'Abhi madad chahiye?',
     send: 'Bhejein',
-    sentTitle: 'Message chala gaya',
+    sentTitle: 'Message bhej diya gaya',
     sentText: 'Hamara jawab aapke message ke neeche dikhega.',
     tickets: 'Aapke messages',
     viewTickets: 'Apne messages dekhein',
@@ -66,7 +66,7 @@ export const supportTexts: typeof english = {
     deletionText: 'Kabhi bhi Profile mein Privacy par jayein, ya humein call ya email karein.',
     delete: 'Mera account delete karein',
     confirmTitle: 'Account delete karein?',
-    confirmText: 'Aapko aage koi task nahi milega. Yeh wapas nahi ho sakta.',
+    confirmText: 'Aapko aage koi task nahi milega. Delete hua account wapas nahi milega.',
     confirm: 'Haan, delete karein',
     deletedTitle: 'Kya mitega',
     deletedText:

@@ -11,7 +11,7 @@ export const tasksTexts: typeof english = {
     offlineHint: 'Jab mann ho, tab kaam karein.',
     idleOffline: '2 ghante tak aapki location nahi mili, isliye humne aapko offline kar diya.',
     today: 'Aaj ki kamai',
-    offers: 'Aapke paas ke task',
+    offers: 'Aas-paas ke task',
     noOffers: 'Aapke paas abhi koi task nahi hai.',
     goOnline: 'Paas ke task dekhne ke liye online ho jayein.',
     viewStatus: 'Status dekhein',
@@ -27,6 +27,8 @@ export const tasksTexts: typeof english = {
     denied:
       'Location ki permission nahi hai, isliye paas ke task nahi mil sakte. Settings mein allow karein.',
     switched_off: 'Aapke phone ki location band hai. Task paane ke liye ise on karein.',
+    approximate:
+      'Aapki precise location band hai, isliye photo proof review mein ruk sakte hain. Settings mein precise location on karein.',
   },
   taskTypes: {
     delivery: 'Delivery',
@@ -63,8 +65,8 @@ export const tasksTexts: typeof english = {
     mocked_location: 'Location fake location wale app se aayi',
     wrong_code: 'Code match nahi hua',
     shop_closed: 'Dukaan band hai',
-    recipient_absent: 'Lene wala maujood nahi hai',
-    no_code: 'Lene wale ke paas code nahi hai',
+    recipient_absent: 'Customer maujood nahi hai',
+    no_code: 'Customer ke paas code nahi hai',
   },
   steps: {
     go_to_pickup: 'Pickup ki jagah par jayein',
@@ -74,11 +76,11 @@ export const tasksTexts: typeof english = {
     collect_parcel: 'Parcel lein',
     collect_item: 'Saaman lein',
     collect_prepaid_order: 'Prepaid order lein',
-    hand_over: 'Lene wale ko de dein',
+    hand_over: 'Customer ko de dein',
     join_queue: 'Line mein lagein',
     wait_for_turn: 'Apni baari aane tak rukein',
     take_photo: 'Proof ke liye photo lein',
-    enter_code: 'Lene wale se code poochhein',
+    enter_code: 'Customer se code poochhein',
   },
   task: {
     title: 'Task',
@@ -128,11 +130,11 @@ export const tasksTexts: typeof english = {
     title: 'Chalu task',
     arrived: 'Pahunch gaye',
     done: 'Ho gaya',
-    directions: 'Raasta dekhein',
-    callRecipient: 'Call karein',
+    directions: 'Raasta',
+    callRecipient: 'Customer call',
     openCamera: 'Camera kholein',
     photoHint: 'Photo task ki jagah par hi lein.',
-    codeLabel: 'Lene wale ka code',
+    codeLabel: 'Customer ka code',
     submitCode: 'Code submit karein',
     wrongCode: 'Code galat hai. Bache hue chance: {{remainingAttemptCount}}',
     sending: {
@@ -140,7 +142,7 @@ export const tasksTexts: typeof english = {
       code: 'Code check ho raha hai…',
     },
     saved: {
-      photo: 'Aapki photo save hai. Internet aane par chali jayegi.',
+      photo: 'Aapki photo save hai. Internet aane par app kholein, tab yeh bheji jayegi.',
       code: 'Code save hai, par abhi check nahi hua. Internet aane par check hoga.',
     },
     unfinished: 'Poora nahi ho raha',
@@ -171,6 +173,8 @@ export const tasksTexts: typeof english = {
     cancelled: {
       title: 'Task cancel ho gaya',
       text: 'Wajah: {{reason}}',
+      lateProofText:
+        'Aapka proof humein mil gaya hai. Hum dekhenge ki iske paise bante hain ya nahi. Wajah: {{reason}}',
     },
   },
   history: {

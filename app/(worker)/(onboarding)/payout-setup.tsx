@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApplicationGate } from '@/components/onboarding/application-gate';
 import { OnboardingScreen } from '@/components/onboarding/onboarding-screen';
 import { RejectionNotice } from '@/components/onboarding/rejection-notice';
 import { Button } from '@/components/ui/button';
@@ -13,7 +14,7 @@ import { PayoutFields, usePayoutForm } from '@/components/wallet/payout-form';
 import { PayoutMethodCard } from '@/components/wallet/payout-method-card';
 import { useWorker } from '@/context/worker-session';
 
-export default function PayoutSetupScreen(): ReactNode {
+function PayoutStep(): ReactNode {
   const { t } = useTranslation();
   const { payoutMethodId } = useWorker();
   const [isEditing, setIsEditing] = useState(payoutMethodId === null);
@@ -23,7 +24,12 @@ export default function PayoutSetupScreen(): ReactNode {
     router.navigate('/verification');
   }
 
-  const { control, isDirty, saveMethod, submitForm } = usePayoutForm(openNextStep);
+  const { control, isDirty, saveMethod, submitForm, clearForm } = usePayoutForm(openNextStep);
+
+  function cancelChange(): void {
+    clearForm();
+    setIsEditing(false);
+  }
 
   return (
     <OnboardingScreen
@@ -51,7 +57,14 @@ export default function PayoutSetupScreen(): ReactNode {
           />
         </Column>
       )}
+      {isEditing && payoutMethodId !== null && !saveMethod.isPending && (
+        <Button variant="plain" label={t('common.cancel')} onPress={cancelChange} />
+      )}
       <DiscardGuard hasInput={isDirty} />
     </OnboardingScreen>
   );
+}
+
+export default function PayoutSetupScreen(): ReactNode {
+  return <ApplicationGate stepNumber={2}>{() => <PayoutStep />}</ApplicationGate>;
 }

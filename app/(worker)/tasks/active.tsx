@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LocationNotice } from '@/components/home/location-notice';
 import { CurrentStepCard } from '@/components/tasks/current-step-card';
 import { ListenButton } from '@/components/tasks/listen-button';
 import { RefusalNotice } from '@/components/tasks/outbox-notices';
@@ -53,6 +54,7 @@ export default function ActiveTaskScreen(): ReactNode {
     >
       <Column gap="cards">
         <RefusalNotice />
+        {task.proofType === 'photo' && <LocationNotice />}
         <CurrentStepCard task={task} step={step} />
         <Row wraps>
           <Button

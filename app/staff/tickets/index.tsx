@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { QueueScreen } from '@/components/staff/queue-screen';
-import { WORKER_ITEM_PAGE_SIZE, WorkerItemRow } from '@/components/staff/worker-item-row';
+import { WorkerItemRow } from '@/components/staff/worker-item-row';
 import { useFormatters } from '@/context/language';
+import { WORKER_ITEM_PAGE_SIZE } from '@/lib/api/page-sizes';
 import { getStaffRoute } from '@/lib/routes';
 
 export default function TicketQueueScreen(): ReactNode {

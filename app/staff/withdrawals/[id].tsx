@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LockControls } from '@/components/staff/payout/lock-controls';
+import { LockButton } from '@/components/staff/payout/lock-button';
+import { LockNotice } from '@/components/staff/payout/lock-notice';
 import { SettleControls } from '@/components/staff/payout/settle-controls';
 import { TransferDetails } from '@/components/staff/payout/transfer-details';
 import { ReasonButton } from '@/components/staff/reason-button';
@@ -31,7 +32,7 @@ function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }): ReactNod
   const controls = instructions ? (
     <SettleControls withdrawalId={withdrawalId} />
   ) : (
-    <LockControls withdrawal={withdrawal} lockWithdrawal={lockWithdrawal} />
+    <LockButton withdrawal={withdrawal} holdsLock={holdsLock} lockWithdrawal={lockWithdrawal} />
   );
 
   return (
@@ -41,6 +42,7 @@ function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }): ReactNod
       footer={isWithdrawalOpen(withdrawal) && controls}
     >
       <Column gap="cards">
+        <LockNotice withdrawal={withdrawal} holdsLock={holdsLock} result={lockWithdrawal.data} />
         {instructions ? (
           <TransferDetails withdrawal={withdrawal} instructions={instructions} />
         ) : (

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FilterBar } from '@/components/staff/filter-bar';
-import { WORKER_ITEM_PAGE_SIZE, WorkerItemRow } from '@/components/staff/worker-item-row';
+import { WorkerItemRow } from '@/components/staff/worker-item-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { ScreenFrame } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
@@ -11,6 +11,7 @@ import { PHASE_STYLES } from '@/components/wallet/withdrawal-receipt';
 import { useFormatters } from '@/context/language';
 import { formatRupees } from '@/domain/money';
 import { usePagedList } from '@/hooks/use-paged-list';
+import { WORKER_ITEM_PAGE_SIZE } from '@/lib/api/page-sizes';
 import { queryQueue } from '@/lib/api/queues';
 import { querySettledWithdrawals } from '@/lib/api/wallet';
 import { joinDetails } from '@/lib/formatters';

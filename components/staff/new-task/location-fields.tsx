@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -68,10 +68,15 @@ function PointFields({ name, title }: { name: PointName; title: string }): React
 
 export function LocationFields(): ReactNode {
   const { t } = useTranslation();
-  const { control } = useFormContext<TaskValues>();
+  const { control, clearErrors } = useFormContext<TaskValues>();
   const hasDrop = hasDropPoint(useWatch({ control, name: 'type' }));
   const typeOptions = useTaskTypeOptions();
   const cityOptions = useCityOptions();
+
+  // A point outside the city can be corrected by changing the city.
+  const city = useWatch({ control, name: 'city' });
+  useEffect(() => clearErrors(['pickup.coordinates', 'drop.coordinates']), [city, clearErrors]);
+
   return (
     <>
       <ChoiceField

@@ -20,9 +20,16 @@ import { TermsFields } from './terms-fields';
 
 const STEP_COUNT = 3;
 
-function createRequest(values: TaskValues): RequestOf<'postTask'> {
+type PostRequest = RequestOf<'postTask'>;
+
+/** Unchanged values keep `previous`, so that a post whose response was lost is not made twice. */
+function createRequest(values: TaskValues, previous: PostRequest | null): PostRequest {
+  const draft = parseTaskValues(values);
+  if (previous && JSON.stringify({ ...previous, ...draft }) === JSON.stringify(previous)) {
+    return previous;
+  }
   const proofCode = values.proofType === 'code' ? generateProofCode() : null;
-  return { ...parseTaskValues(values), proofCode, requestId: randomUUID() };
+  return { ...draft, proofCode, requestId: randomUUID() };
 }
 
 /** Three steps on one route. Going back, by any means, returns to the previous step. */
@@ -30,9 +37,9 @@ export function TaskForm({ defaultValues }: { defaultValues: TaskValues }): Reac
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
   const { isDirty } = useFormState({ control: form.control });
-  const [page, setPage] = useState<'location' | 'terms'>('location');
-  const [request, setRequest] = useState<RequestOf<'postTask'> | null>(null);
-  usePreventRemove(page === 'terms' && request === null, () => setPage('location'));
+  const [page, setPage] = useState<'location' | 'terms' | 'review'>('location');
+  const [request, setRequest] = useState<PostRequest | null>(null);
+  usePreventRemove(page === 'terms', () => setPage('location'));
 
   function renderHeader(stepNumber: number): ReactNode {
     return (
@@ -45,21 +52,22 @@ export function TaskForm({ defaultValues }: { defaultValues: TaskValues }): Reac
     );
   }
 
-  if (request !== null) {
+  if (page === 'review' && request !== null) {
     return (
       <ReviewScreen
         request={request}
         header={renderHeader(STEP_COUNT)}
-        onBack={() => setRequest(null)}
+        onBack={() => setPage('terms')}
       />
     );
   }
 
   const isFirstPage = page === 'location';
   // `handleSubmit` validates only the fields that are mounted.
-  const submitPage = form.handleSubmit((values) =>
-    isFirstPage ? setPage('terms') : setRequest(createRequest(values)),
-  );
+  const submitPage = form.handleSubmit((values) => {
+    if (!isFirstPage) setRequest(createRequest(values, request));
+    setPage(isFirstPage ? 'terms' : 'review');
+  });
   return (
     <Screen
       key={page}

@@ -1,7 +1,14 @@
 import { addMilliseconds, DAY_MS } from '@/domain/time';
 import { isMoneyOwed } from '@/domain/wallet';
 
-import { getCollection, getRef, queryByWorker, readDocument, runTransaction } from '../firestore';
+import {
+  getCollection,
+  getRef,
+  queryByWorker,
+  readDocument,
+  readDocuments,
+  runTransaction,
+} from '../firestore';
 import { deleteUploads } from '../media/uploads';
 import { processEachDocument } from '../process-each-document';
 import type { DeletionRequest } from '../server-collections';
@@ -46,6 +53,15 @@ function completeDeletionIfPaid(workerId: string): Promise<void> {
   });
 }
 
+/** An open ticket about a task can end in an adjustment, for which staff need its proof. */
+async function hasUnsettledPay(workerId: string): Promise<boolean> {
+  const [wallet, openTickets] = await Promise.all([
+    readDocument(getRef('wallets', workerId)),
+    readDocuments(queryByWorker('supportTickets', workerId).where('status', '==', 'open')),
+  ]);
+  return isMoneyOwed(wallet) || openTickets.some(({ taskId }) => taskId !== null);
+}
+
 async function advanceRequest(
   { workerId, state, requestedAt }: DeletionRequest,
   now: Date,
@@ -57,7 +73,7 @@ async function advanceRequest(
 
   const canWait =
     state === 'requested' && now < addMilliseconds(requestedAt, DEACTIVATION_DEADLINE_MS);
-  if (canWait && isMoneyOwed(await readDocument(getRef('wallets', workerId)))) return;
+  if (canWait && (await hasUnsettledPay(workerId))) return;
 
   if (state !== 'deactivated') await deactivateAccount(workerId, now, services);
   await completeDeletionIfPaid(workerId);

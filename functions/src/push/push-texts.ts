@@ -7,8 +7,8 @@ type PushText = [title: string, body: string];
 export const PUSH_TEXTS: Record<PushEvent, Record<Language, PushText>> = {
   task_nearby: {
     en: ['New task near you: {amount}', 'Open it before someone else takes it.'],
-    hi: ['आपके पास नया काम: {amount}', 'कोई और ले, उससे पहले देख लें।'],
-    hinglish: ['Aapke paas naya task: {amount}', 'Koi aur le, usse pehle dekh lein.'],
+    hi: ['आस-पास नया काम: {amount}', 'कोई और ले, उससे पहले देख लें।'],
+    hinglish: ['Aas-paas naya task: {amount}', 'Koi aur le, usse pehle dekh lein.'],
   },
   profile_approved: {
     en: ['Your profile is approved', 'Go online to see tasks near you.'],

@@ -42,8 +42,8 @@ async function waitForPushedTaskIds() {
 
 test.each([
   ['en', 'New task near you: ₹150'],
-  ['hi', 'आपके पास नया काम: ₹150'],
-  ['hinglish', 'Aapke paas naya task: ₹150'],
+  ['hi', 'आस-पास नया काम: ₹150'],
+  ['hinglish', 'Aas-paas naya task: ₹150'],
 ])('a new task is pushed with its pay in the language %s', async (language, title) => {
   await createSubscribedWorker({ language });
 

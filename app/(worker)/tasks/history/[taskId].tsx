@@ -14,7 +14,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { ResultView } from '@/components/ui/result-view';
 import { Screen } from '@/components/ui/screen';
 import { useWorker } from '@/context/worker-session';
-import type { Task } from '@/domain/task';
+import { isTaskActive, type Task } from '@/domain/task';
 import { useDocument, useListener } from '@/hooks/use-listener';
 import { useActiveTask } from '@/hooks/use-outbox';
 import { createFirstItemListener } from '@/lib/api/listeners';
@@ -49,7 +49,9 @@ export default function TaskOutcomeScreen(): ReactNode {
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
   const taskQuery = useListener(createFirstItemListener(queryWorkerTask(useWorker().id, taskId)));
   const activeTask = useActiveTask();
-  if (activeTask?.task.id === taskId) return <Redirect href="/tasks/active" />;
+  // At startup, `activeTask` comes from the phone's cache and can predate a cancellation.
+  const isStillActive = taskQuery.data && isTaskActive(taskQuery.data);
+  if (isStillActive && activeTask?.task.id === taskId) return <Redirect href="/tasks/active" />;
 
   return (
     <Screen
