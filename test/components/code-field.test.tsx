@@ -66,6 +66,13 @@ test('a seventh digit is ignored and does not submit the code again', async () =
   expect(onSubmit).toHaveBeenCalledTimes(1);
 });
 
+test('a paste of more than six digits is refused, not cut short', async () => {
+  await changeText('9876543210');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter all 6 digits of the code.');
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
 test('an incomplete code shows its error and is kept', async () => {
   await changeText('4759');
 

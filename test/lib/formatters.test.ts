@@ -119,3 +119,10 @@ test.each([
 ])('formatTicket(%j) is "%s"', (ticket, expected) => {
   expect(getFormatters().formatTicket(ticket as SupportTicket)).toBe(expected);
 });
+
+test.each([
+  [60, '1 घंटा'],
+  [120, '2 घंटे'],
+])('formatDuration(%d) in Hindi is %s', (minutes, expected) => {
+  expect(getFormatters('hi').formatDuration(minutes)).toBe(expected);
+});

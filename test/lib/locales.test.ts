@@ -42,12 +42,12 @@ function readSource() {
     .join('\n');
 }
 
-/** Returns a pattern for each template literal that `source` passes to `t`. */
+/** Returns a pattern for each template literal in `source` that has the form of a dotted key. */
 function getKeyPatterns(source: string) {
-  return [...source.matchAll(/\bt\(\s*`([^`]+)`/g)].map(([, template]) => {
-    const parts = template.split(/\$\{[^}]*\}/).map((part) => part.replaceAll('.', '\\.'));
-    return new RegExp(`^${parts.join('(.+)')}$`);
-  });
+  return [...source.matchAll(/`((?:[\w.]|\$\{[^}]*\})+)`/g)]
+    .map(([, template]) => template.replace(/\$\{[^}]*\}/g, '*'))
+    .filter((template) => /\w\.|\.\w/.test(template))
+    .map((template) => new RegExp(`^${template.replaceAll('.', '\\.').replaceAll('*', '(.+)')}$`));
 }
 
 /** A key is used as a literal, or as a template whose substitutions are all values in `source`. */
@@ -125,3 +125,10 @@ test('the source uses every key', () => {
 
   expect(findKeys(en, (_, key) => !isUsed(key))).toEqual([]);
 });
+
+test.each(['common.unusedText', 'taskTypes.unusedType'])(
+  'the usage check reports %s as unused',
+  (key) => {
+    expect(createUsageCheck(readSource())(key)).toBe(false);
+  },
+);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { dequeueAction, enqueueAction, openOutbox } from '@/lib/outbox/store';
+import { dequeueAction, enqueueAction, enqueueWithPosition, openOutbox } from '@/lib/outbox/store';
 import { clearCaches } from '@/lib/storage';
 
 import { buildPhotoAction, buildStepAction } from './actions';
@@ -45,4 +45,21 @@ test('only the latest 40 answered actions are kept', async () => {
   );
 
   expect(store.getState().sentActions.map(({ action }) => action)).toEqual(actions.slice(5));
+});
+
+test('a photo whose position never arrived is queued and not held after a restart', async () => {
+  const action = { ...buildPhotoAction(), position: null };
+  await enqueueWithPosition(await openOutbox('worker-1'), action, new Promise(() => {}));
+
+  const store = await openOutbox('worker-1');
+
+  expect(store.getState()).toMatchObject({ queue: [action], heldActionId: null });
+});
+
+test('the cause of a retry does not survive a restart', async () => {
+  await (await openOutbox('worker-1')).updateState({ retryErrorCode: 'server_busy' });
+
+  const store = await openOutbox('worker-1');
+
+  expect(store.getState().retryErrorCode).toBeNull();
 });

@@ -22,7 +22,14 @@ const STORED = { status: 'stored' } as const;
 const REFUSED = { status: 'refused', errorCode: 'task_not_active' } as const;
 
 function buildOutbox(state: Partial<OutboxState> = {}): OutboxState {
-  return { queue: [], sentActions: [], refusal: null, ...state };
+  return {
+    queue: [],
+    sentActions: [],
+    refusal: null,
+    retryErrorCode: null,
+    heldActionId: null,
+    ...state,
+  };
 }
 
 function getDoneTimes(progress) {
