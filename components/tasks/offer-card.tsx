@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/card';
 import { IconLabel } from '@/components/ui/icon-label';
@@ -14,13 +14,14 @@ import { TaskHeadline } from './task-headline';
 
 type Props = { offer: Offer };
 
-export function OfferFacts({ offer }: Props): ReactNode {
+export function OfferFacts({ offer, children }: PropsWithChildren<Props>): ReactNode {
   const { formatDistance, formatDuration } = useFormatters();
   return (
     <Row gap="cards" wraps>
       <IconLabel icon="location" label={formatDistance(offer.distanceKm)} />
       <IconLabel icon="clock" label={formatDuration(offer.estMinutes)} />
       <Countdown expiresAt={offer.expiresAt} />
+      {children}
     </Row>
   );
 }

@@ -21,6 +21,17 @@ export class Directory {
     this.uri = `${parent.uri}${name}/`;
   }
 
+  get exists() {
+    return [...contentsByUri.keys()].some((uri) => uri.startsWith(this.uri));
+  }
+
+  delete() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    for (const uri of contentsByUri.keys()) {
+      if (uri.startsWith(this.uri)) contentsByUri.delete(uri);
+    }
+  }
+
   create() {
     directoryUris.add(this.uri);
   }

@@ -65,3 +65,14 @@ test('unsubscribing removes the position watcher', async () => {
 
   expect(remove).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [{ android: { accuracy: 'coarse' } }, true],
+  [{ android: { accuracy: 'fine' } }, false],
+  [{ ios: { accuracy: 'reduced' } }, true],
+  [{ ios: { accuracy: 'full' } }, false],
+])('isApproximate maps %j to %s', async (permission, expected) => {
+  jest.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue(permission);
+
+  expect(await location.isApproximate()).toBe(expected);
+});

@@ -84,3 +84,15 @@ test('compressPhoto releases each native object once', async () => {
 
   expect([context, ...images].map(({ release }) => release.mock.calls.length)).toEqual([1, 1, 1]);
 });
+
+test.each(['Camera', 'ImagePicker'])(
+  'deleteOriginals deletes only the files in %s',
+  async (directoryName) => {
+    contentsByUri.set(`file:///cache/${directoryName}/photo.jpg`, Buffer.from('original'));
+    contentsByUri.set('file:///documents/proof-1.jpg', Buffer.from('queued'));
+
+    await photos.deleteOriginals();
+
+    expect([...contentsByUri.keys()]).toEqual(['file:///documents/proof-1.jpg']);
+  },
+);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getBoundingBox, getDistanceKm, roundCoordinates } from '@/domain/geo';
+import { getBoundingBox, getDistanceKm, roundCoordinates, suppressJitter } from '@/domain/geo';
 
 import { DELHI_CENTER, PROPERTY_OPTIONS } from './fixtures';
 
@@ -43,4 +43,12 @@ test('getBoundingBox is wider in longitude than in latitude away from the equato
 
 test('roundCoordinates keeps three decimals', () => {
   expect(roundCoordinates({ lat: 28.63149, lng: 77.21671 })).toEqual({ lat: 28.631, lng: 77.217 });
+});
+
+test.each([
+  ['100 m from the stored one', { lat: 28.6309, lng: 77.2 }, { lat: 28.63, lng: 77.2 }, 28.63],
+  ['122 m from the stored one', { lat: 28.6311, lng: 77.2 }, { lat: 28.63, lng: 77.2 }, 28.6311],
+  ['with no stored one', { lat: 28.6309, lng: 77.2 }, null, 28.6309],
+])('suppressJitter selects the latitude for a position %s', (_, position, stored, expectedLat) => {
+  expect(suppressJitter(position, stored).lat).toBe(expectedLat);
 });

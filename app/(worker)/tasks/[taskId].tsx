@@ -81,8 +81,9 @@ function OfferScreen({ offer }: { offer: Offer }): ReactNode {
       <Column gap="cards">
         <Card>
           <TaskHeadline task={offer} isLarge />
-          <OfferFacts offer={offer} />
-          <IconLabel icon={offer.proofType} label={t(`proofTypes.${offer.proofType}`)} />
+          <OfferFacts offer={offer}>
+            <IconLabel icon={offer.proofType} label={t(`proofTypes.${offer.proofType}`)} />
+          </OfferFacts>
         </Card>
         <TaskMap task={offer} />
         <TaskPoints task={offer} />

@@ -9,6 +9,7 @@ import {
   createTaskInReview,
   getMediaKeys,
   pauseTriggers,
+  readCollection,
   runScheduledJob,
   submitPhoto,
   type TestUser,
@@ -75,6 +76,8 @@ export async function createWorkerWithHistory(reviewer: TestUser) {
     reason: 'unsafe',
     at: new Date().toISOString(),
   });
+  const [skipTicket] = await readCollection('supportTickets');
+  await reviewer.api.closeTicket({ ticketId: skipTicket.id, reply: 'The parcel is back.' });
   const rejectedTask = await createTaskInReview(worker);
   await reviewer.api.reviewProof({
     taskId: rejectedTask.id,

@@ -3,6 +3,7 @@ import {
   addBalance,
   createApprovedWorker,
   createReviewer,
+  createTaskAwaitingProof,
   createTaskInReview,
   findById,
   getMediaKeys,
@@ -13,6 +14,7 @@ import {
   runScheduledJob,
   setGatewayFailure,
   setUpBackend,
+  submitPhoto,
   type TestUser,
   waitForTriggers,
 } from '@/test/support';
@@ -225,3 +227,21 @@ test('a failing payout is tried once per date in Asia/Kolkata', async () => {
 
   expect(await readCollection('withdrawals')).toMatchObject([{ status: 'failed' }]);
 });
+
+test.each([
+  [28, true],
+  [29, false],
+])(
+  '%d days after the request, a worker with an open pay claim has an account: %s',
+  async (elapsedDays, expected) => {
+    const [worker, reviewer] = await Promise.all([createApprovedWorker(), createReviewer()]);
+    const task = await createTaskAwaitingProof(worker);
+    await reviewer.api.cancelTask({ taskId: task.id, reason: 'customer_cancelled' });
+    await submitPhoto(worker, task);
+    await worker.api.requestDeletion({});
+
+    await runDeletionJob(elapsedDays);
+
+    expect(await hasAuthUser(worker)).toBe(expected);
+  },
+);
