@@ -39,9 +39,10 @@ export const imagePicker: ImagePickerService = {
 };
 
 export const photos: PhotoService = {
+  // A capture exists only in memory.
+  deleteOriginals: async () => {},
+
   // The bundled images are already within the size limits.
-  // The preview's photos are bundled assets.
-  deleteOriginals: () => Promise.resolve(),
   async compressPhoto(uri) {
     const response = await fetch(uri);
     const bytes = new Uint8Array(await response.arrayBuffer());
@@ -71,6 +72,7 @@ export const links: LinkService = {
       locationPermission: 'granted',
       cameraPermission: 'granted',
       pushPermission: 'granted',
+      isLocationApproximate: false,
     });
   },
 

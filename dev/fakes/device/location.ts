@@ -16,7 +16,7 @@ export function createFakeLocation(activeTaskStore: ActiveTaskStore): LocationSe
 
   return {
     ...createFakePermission('locationPermission'),
-    isApproximate: async () => false,
+    isApproximate: async () => deviceSettings.getState().isLocationApproximate,
     isEnabled: async () => deviceSettings.getState().isLocationEnabled,
     getPosition: async () => computePosition(),
     async watchPosition(_distanceMeters, onPosition) {

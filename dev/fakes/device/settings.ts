@@ -7,6 +7,7 @@ type PermissionName = 'locationPermission' | 'cameraPermission' | 'pushPermissio
 /** The system settings of the fake device. */
 export interface DeviceSettings extends Record<PermissionName, PermissionStatus> {
   isLocationEnabled: boolean;
+  isLocationApproximate: boolean;
 }
 
 export const deviceSettings = createStore<DeviceSettings>(() => ({
@@ -14,6 +15,7 @@ export const deviceSettings = createStore<DeviceSettings>(() => ({
   cameraPermission: 'undetermined',
   pushPermission: 'undetermined',
   isLocationEnabled: true,
+  isLocationApproximate: false,
 }));
 
 /** A request grants the permission unless `deviceSettings` has it as denied. */

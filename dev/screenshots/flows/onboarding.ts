@@ -54,8 +54,6 @@ async function fillPayoutMethod(worker: Device, t: TFunction): Promise<void> {
 }
 
 async function fillVerification(worker: Device, t: TFunction): Promise<void> {
-  await worker.captureScreen('consent', t('verification.consentTitle'));
-  await worker.pressButton(t('verification.consent'));
   await worker.captureScreen('verification', t('verification.description'));
   await worker.pressButton(t('verification.submit'));
   await worker.captureScreen('verification-invalid', t('verification.photosIncomplete'), {
@@ -107,11 +105,31 @@ async function resubmitApplication(worker: Device, t: TFunction): Promise<void> 
   await worker.pressButton(t('verification.submit'));
 }
 
+async function performFirstTask(worker: Device, t: TFunction): Promise<void> {
+  const task = OPEN_TASKS.photo;
+  await goOnline(worker, t);
+  await acceptOffer(worker, t, task);
+  await completeSteps(worker, t, task);
+
+  // The upload fails until the app has restarted, so the photo is sent from the stored file.
+  await gatewayState.failures.set('media.put', true);
+  await worker.pressButton(t('active.openCamera'));
+  await takePhoto(worker, t);
+  await worker.captureScreen('home-proof-upload-failed', t('active.saved.photo'));
+  await worker.openRoute('/');
+  await gatewayState.failures.delete('media.put');
+
+  await worker.waitForText(t('outcome.completed.title', { amount: formatRupees(task.payPaise) }));
+  await worker.captureScreen('home-first-earning', OPEN_TASKS.delivery.pickup.label);
+}
+
 export async function captureOnboarding(context: FlowContext): Promise<void> {
   const { t, openDevice } = context;
   const [worker, staff] = await Promise.all([openDevice(), openSignedInDevice(context, REVIEWER)]);
   await captureSignIn(worker, t, NEW_APPLICANT.phone);
   await fillProfile(worker, context);
+  await worker.captureScreen('consent', t('verification.consentTitle'));
+  await worker.pressButton(t('verification.consent'));
   await fillPayoutMethod(worker, t);
   await fillVerification(worker, t);
   await captureRejection(worker, staff, t);
@@ -121,13 +139,5 @@ export async function captureOnboarding(context: FlowContext): Promise<void> {
   await staff.pressButton(t('review.profiles.approve'));
   await worker.captureScreen('status-approved', t('status.approved.title'));
   await worker.pressButton(t('common.goHome'));
-
-  const task = OPEN_TASKS.photo;
-  await goOnline(worker, t);
-  await acceptOffer(worker, t, task);
-  await completeSteps(worker, t, task);
-  await worker.pressButton(t('active.openCamera'));
-  await takePhoto(worker, t);
-  await worker.waitForText(t('outcome.completed.title', { amount: formatRupees(task.payPaise) }));
-  await worker.captureScreen('home-first-earning', OPEN_TASKS.delivery.pickup.label);
+  await performFirstTask(worker, t);
 }

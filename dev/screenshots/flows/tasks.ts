@@ -49,7 +49,9 @@ async function captureLocationStates(worker: Device, t: TFunction): Promise<void
   await worker.captureScreen('home-location-denied', t('location.denied'));
   await worker.changeSettings({ locationPermission: 'granted', isLocationEnabled: false });
   await worker.captureScreen('home-location-off', t('location.switched_off'));
-  await worker.changeSettings({ isLocationEnabled: true, pushPermission: 'denied' });
+  await worker.changeSettings({ isLocationEnabled: true, isLocationApproximate: true });
+  await worker.captureScreen('home-location-approximate', t('location.approximate'));
+  await worker.changeSettings({ isLocationApproximate: false, pushPermission: 'denied' });
   await worker.pressControl('switch', t('home.toggle'));
   await worker.captureScreen('home-push-denied', OPEN_TASKS.delivery.pickup.label);
 }
@@ -58,11 +60,8 @@ async function captureOffers(worker: Device, context: FlowContext): Promise<void
   const { t } = context;
   await worker.setOffline(true);
   await worker.captureScreen('home-offline', t('common.noNetwork'));
-  await worker.setOffline(false);
   await worker.pressRow(OPEN_TASKS.queue.pickup.label);
-  await worker.waitForText(t('task.accept'));
-  await worker.setOffline(true);
-  await worker.captureScreen('task-detail-offline', t('common.noNetwork'));
+  await worker.captureScreen('task-detail-offline', t('task.accept'));
   await worker.setOffline(false);
   await worker.pressButton(t('skip.label'));
   await worker.pressControl('radio', t('skipReasons.too_far'));
