@@ -7,7 +7,7 @@ import { useAccount } from '@/context/session';
 
 export { CrashScreen as ErrorBoundary } from '@/components/app/crash-screen';
 
-/** A route that the account may not open falls back to `index`. */
+/** A route that the account may not open falls back to `index`. `staff` checks the role itself. */
 function RootStack(): ReactNode {
   const account = useAccount();
   return (
@@ -19,7 +19,7 @@ function RootStack(): ReactNode {
       <Stack.Protected guard={account?.role === 'worker'}>
         <Stack.Screen name="(worker)" />
       </Stack.Protected>
-      <Stack.Protected guard={account?.role === 'reviewer'}>
+      <Stack.Protected guard={account !== null}>
         <Stack.Screen name="staff" />
       </Stack.Protected>
     </Stack>

@@ -9,10 +9,11 @@ export type PersistedStore<State> = Omit<StoreApi<State>, 'setState'> & {
   updateState(update: Partial<State>): Promise<void>;
 };
 
-/** Resolves to a store that holds the JSON under `key`, on top of `defaultState`. */
+/** Resolves to a store that holds the JSON under `key`, between `defaultState` and `overrides`. */
 export async function openPersistedStore<State extends object>(
   key: string,
   defaultState: State,
+  overrides: Partial<State> = {},
 ): Promise<PersistedStore<State>> {
   const store = createStore<State>()(
     persist(() => defaultState, {
@@ -20,6 +21,11 @@ export async function openPersistedStore<State extends object>(
       version: 1,
       storage: createJSONStorage(() => AsyncStorage),
       skipHydration: true,
+      merge: (storedState) => ({
+        ...defaultState,
+        ...(storedState as Partial<State>),
+        ...overrides,
+      }),
     }),
   );
   await store.persist.rehydrate();

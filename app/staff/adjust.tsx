@@ -19,9 +19,10 @@ import { formatRupees } from '@/domain/money';
 import { parseOrThrow, parseRupees } from '@/domain/parsers';
 import { getAdjustmentError, type LedgerEntry, sumEntries } from '@/domain/wallet';
 import { useCallable } from '@/hooks/use-callable';
-import { useListener } from '@/hooks/use-listener';
+import { useDocument, useListener } from '@/hooks/use-listener';
 import { createListListener } from '@/lib/api/listeners';
 import { queryTaskEntries } from '@/lib/api/wallet';
+import { joinDetails } from '@/lib/formatters';
 import { goBack } from '@/lib/routes';
 
 type Params = { taskId: string; workerId: string };
@@ -36,6 +37,8 @@ function AdjustmentForm({
   const { isDirty } = useFormState({ control: form.control });
   const [requestId] = useState(randomUUID);
   const adjustBalance = useCallable('adjustBalance');
+  const workerName = useDocument('workers', workerId).data?.name;
+  const task = useDocument('tasks', taskId).data;
 
   // The ledger confirms the credit even when the callable's response is lost.
   const newEntry = entries.find(({ id }) => id.endsWith(requestId));
@@ -76,6 +79,12 @@ function AdjustmentForm({
       }
     >
       <ListCard>
+        {!!workerName && <DetailRow label={t('staff.worker')}>{workerName}</DetailRow>}
+        {task && (
+          <DetailRow label={t('task.title')}>
+            {joinDetails(task.pickup.label, formatRupees(task.payPaise))}
+          </DetailRow>
+        )}
         <DetailRow label={t('adjust.alreadyPaid')}>{formatRupees(paidPaise)}</DetailRow>
         {entries.map((entry) => (
           <LedgerRow key={entry.id} entry={entry} />

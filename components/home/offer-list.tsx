@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -13,8 +13,16 @@ type Props = { header: ReactElement; showsOffers: boolean };
 export function OfferList({ header, showsOffers }: Props): ReactNode {
   const { t } = useTranslation();
   const offersQuery = useOffers();
+  const list = useRef<FlatList>(null);
+
+  // The active task and its outcome appear at the top.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [showsOffers]);
+
   return (
     <FlatList
+      ref={list}
       data={showsOffers && hasUsableData(offersQuery) ? offersQuery.data : null}
       keyExtractor={(offer) => offer.taskId}
       renderItem={({ item }) => <OfferCard offer={item} />}

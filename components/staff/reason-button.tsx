@@ -14,10 +14,16 @@ import { EMPTY_REASON_VALUES, getReason, ReasonFields } from './reason-fields';
 type Action = {
   /** Selects the presets and the texts. */
   category: Exclude<ReasonCategory, 'adjustment'>;
+  variant?: 'danger' | 'secondary';
   onSubmit(reason: string): Promise<unknown>;
 };
 
-function ReasonSheet({ category, onSubmit, onClose }: Action & { onClose(): void }): ReactNode {
+function ReasonSheet({
+  category,
+  variant,
+  onSubmit,
+  onClose,
+}: Action & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: EMPTY_REASON_VALUES });
   const { isDirty } = useFormState({ control: form.control });
@@ -35,6 +41,7 @@ function ReasonSheet({ category, onSubmit, onClose }: Action & { onClose(): void
       onClose={onClose}
       footer={
         <NetworkButton
+          variant={variant === 'danger' ? 'danger' : 'primary'}
           label={t(`staffActions.${category}.confirm`)}
           isLoading={submission.isPending}
           onPress={form.handleSubmit((values) => submission.mutate(getReason(values)))}
@@ -51,17 +58,23 @@ function ReasonSheet({ category, onSubmit, onClose }: Action & { onClose(): void
 /** A staff action that asks for a reason before it runs. */
 export function ReasonButton({
   category,
+  variant = 'danger',
   onSubmit,
   ...buttonProps
-}: Action & Pick<ButtonProps, 'variant' | 'grows' | 'isDisabled'>): ReactNode {
+}: Action & Pick<ButtonProps, 'grows' | 'isDisabled'>): ReactNode {
   const { t } = useTranslation();
   return (
     <SheetButton
-      variant="danger"
+      variant={variant}
       {...buttonProps}
       label={t(`staffActions.${category}.label`)}
       renderSheet={(closeSheet) => (
-        <ReasonSheet category={category} onSubmit={onSubmit} onClose={closeSheet} />
+        <ReasonSheet
+          category={category}
+          variant={variant}
+          onSubmit={onSubmit}
+          onClose={closeSheet}
+        />
       )}
     />
   );

@@ -8,10 +8,20 @@ import { useCallable } from '@/hooks/use-callable';
 
 import { ReasonButton } from './reason-button';
 
+export function DeleteWorkerButton({ workerId }: { workerId: string }): ReactNode {
+  const requestDeletion = useCallable('requestDeletion');
+  return (
+    <ReasonButton
+      category="deletion"
+      onSubmit={(reason) => requestDeletion.mutateAsync({ workerId, reason })}
+    />
+  );
+}
+
 export function WorkerActions({ worker }: { worker: Worker }): ReactNode {
   const { t } = useTranslation();
   const setSuspension = useCallable('setWorkerSuspension');
-  const requestDeletion = useCallable('requestDeletion');
+
   const workerId = worker.id;
   const isSuspended = worker.status === 'suspended';
 
@@ -28,13 +38,6 @@ export function WorkerActions({ worker }: { worker: Worker }): ReactNode {
           onSubmit={(reason) =>
             setSuspension.mutateAsync({ workerId, isSuspended: !isSuspended, reason })
           }
-        />
-      )}
-      {worker.deletionRequestedAt === null && (
-        <ReasonButton
-          grows
-          category="deletion"
-          onSubmit={(reason) => requestDeletion.mutateAsync({ workerId, reason })}
         />
       )}
     </Row>

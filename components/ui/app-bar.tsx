@@ -62,7 +62,7 @@ export function StepBar({
       <View style={[styles.bar, !onBack && styles.barWithoutBack]}>
         {onBack && <IconButton icon="back" label={t('common.back')} onPress={onBack} />}
         <Row grows wraps>
-          {!!title && <Text variant="title">{title}</Text>}
+          {!!title && <Text variant="title">{`${title} ·`}</Text>}
           <Text variant="label" color="secondaryText">
             {t('common.stepOf', { stepNumber, stepCount })}
           </Text>

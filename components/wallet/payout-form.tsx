@@ -31,12 +31,12 @@ const EMPTY_VALUES: PayoutValues = {
   holderName: '',
 };
 
-export function usePayoutForm(onSaved: () => void): PayoutForm {
+export function usePayoutForm(onSaved?: () => void): PayoutForm {
   const { control, handleSubmit, reset, clearErrors } = useForm({ defaultValues: EMPTY_VALUES });
   const { isDirty } = useFormState({ control });
   const saveMethod = useCallable('savePayoutMethod', () => {
     reset();
-    onSaved();
+    onSaved?.();
   });
   const submitForm = handleSubmit((values) => saveMethod.mutate(normalizePayoutDetails(values)));
 

@@ -43,7 +43,8 @@ export function createDocumentListener<Name extends keyof ClientCollections>(
         error: onError,
         next(snapshot) {
           hasSynced ||= !snapshot.metadata.fromCache;
-          if (hasSynced) onData(snapshot.data() ?? null);
+          // An unsent write is lost on a restart, so it is neither shown nor persisted.
+          if (hasSynced && !snapshot.metadata.hasPendingWrites) onData(snapshot.data() ?? null);
         },
       });
     },

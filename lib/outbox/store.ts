@@ -13,7 +13,7 @@ export interface OutboxState {
   queue: OutboxAction[];
   /** The latest answered actions. A response can arrive long before the task's next snapshot. */
   sentActions: SentAction[];
-  /** The latest refusal that the worker has not dismissed. */
+  /** The latest refusal, until the worker dismisses it or acts again. */
   refusal: ErrorCode | null;
   /** Why the first action in `queue` has to be sent again. */
   retryErrorCode: ErrorCode | null;
@@ -24,20 +24,14 @@ export interface OutboxState {
 export type OutboxStore = PersistedStore<OutboxState>;
 
 /** The outbox is not a cache: it remains after sign-out, for the same worker's next sign-in. */
-export async function openOutbox(workerId: string): Promise<OutboxStore> {
+export function openOutbox(workerId: string): Promise<OutboxStore> {
   const transientState = { retryErrorCode: null, heldActionId: null };
-  const store = await openPersistedStore<OutboxState>(`outbox:${workerId}`, {
-    queue: [],
-    sentActions: [],
-    refusal: null,
-    ...transientState,
-  });
-  await store.updateState(transientState);
-  return store;
+  const emptyState = { queue: [], sentActions: [], refusal: null, ...transientState };
+  return openPersistedStore<OutboxState>(`outbox:${workerId}`, emptyState, transientState);
 }
 
 export function enqueueAction(store: OutboxStore, action: OutboxAction): Promise<void> {
-  return store.updateState({ queue: [...store.getState().queue, action] });
+  return store.updateState({ queue: [...store.getState().queue, action], refusal: null });
 }
 
 /** Saves `action` at once, and adds `position` to it later. If the app is killed, it has none. */
@@ -54,7 +48,11 @@ export function enqueueWithPosition(
       );
     return store.updateState({ queue, heldActionId: null });
   });
-  return store.updateState({ queue: [...store.getState().queue, action], heldActionId: action.id });
+  return store.updateState({
+    queue: [...store.getState().queue, action],
+    refusal: null,
+    heldActionId: action.id,
+  });
 }
 
 export function dequeueAction(store: OutboxStore, sentAction: SentAction): Promise<void> {

@@ -34,5 +34,7 @@ export const newTaskTexts = {
       failed: 'The SMS failed. Give this code to the recipient yourself. It is not shown again.',
       not_required: 'Give this code to the recipient. It is not shown again.',
     },
+    noRecipientPhone:
+      'There is no recipient’s mobile, so you must give them the proof code yourself.',
   },
 };

@@ -65,5 +65,6 @@ export const walletTexts = {
     holderName: 'Account holder',
     holderNameHint: 'The name on the passbook',
     accountEnding: 'Account ••{{last4}}',
+    savedText: 'Your next withdrawal goes to this account.',
   },
 };

@@ -101,7 +101,7 @@ export const accountTexts: typeof english = {
     suspended: {
       tag: 'रोक लगी है',
       title: 'आपके अकाउंट पर रोक लगी है',
-      text: 'आप अब भी पैसे निकाल सकते हैं और मदद टीम को लिख सकते हैं। वजह: {{reason}}',
+      text: 'आप अब भी पैसे निकाल सकते हैं और हमारी टीम को लिख सकते हैं। वजह: {{reason}}',
     },
     deleting: {
       tag: 'डिलीट हो रहा है',

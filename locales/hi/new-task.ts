@@ -15,7 +15,7 @@ export const newTaskTexts: typeof english = {
     coordinates: '{{point}} के कोऑर्डिनेट',
     coordinatesHint: 'कोऑर्डिनेट या उनके साथ वाला मैप लिंक पेस्ट करें।',
     useLocation: 'मेरी लोकेशन लें',
-    pay: 'पैसे',
+    pay: 'मेहनताना',
     payHint: '{{minPay}} से {{maxPay}} तक',
     estMinutes: 'अंदाज़न कितने मिनट',
     expiry: 'कितनी देर खुला रहे',
@@ -36,5 +36,6 @@ export const newTaskTexts: typeof english = {
       failed: 'SMS नहीं गया। यह कोड ग्राहक को ख़ुद बताएँ। यह दोबारा नहीं दिखेगा।',
       not_required: 'यह कोड ग्राहक को बताएँ। यह दोबारा नहीं दिखेगा।',
     },
+    noRecipientPhone: 'ग्राहक का मोबाइल नहीं डाला है, इसलिए कोड आपको ख़ुद बताना होगा।',
   },
 };

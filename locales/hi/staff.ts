@@ -50,7 +50,7 @@ export const staffTexts: typeof english = {
     },
     overdue: {
       title: 'लेट चल रहे काम',
-      empty: 'कोई चालू काम अंदाज़े के दोगुने समय से ऊपर नहीं है।',
+      empty: 'कोई भी काम अंदाज़े के दोगुने समय से ऊपर नहीं है।',
     },
   },
   review: {
@@ -104,7 +104,7 @@ export const staffTexts: typeof english = {
   adjust: {
     title: 'अलग से पैसे दें',
     alreadyPaid: 'इस काम पर अब तक दिए',
-    amount: 'कितने पैसे जोड़ने हैं',
+    amount: 'कितने रुपये जोड़ने हैं',
     amountHint: '{{maxAdjustment}} तक। ये वापस नहीं लिए जा सकते।',
     confirm: 'वॉलेट में जोड़ें',
     creditedTitle: '{{amount}} जुड़ गए',

@@ -20,7 +20,7 @@ export const supportTexts: typeof english = {
     tickets: 'आपके मैसेज',
     viewTickets: 'अपने मैसेज देखें',
     noTickets: 'आपके भेजे हुए मैसेज यहाँ दिखेंगे।',
-    reply: 'मदद टीम का जवाब',
+    reply: 'हमारी टीम का जवाब',
   },
   ticketStatus: {
     open: 'जवाब बाकी',

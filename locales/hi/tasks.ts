@@ -107,7 +107,7 @@ export const tasksTexts: typeof english = {
     noPenalty: 'कोई जुर्माना नहीं है। आपकी कमाई और आगे के कामों पर कोई असर नहीं होगा।',
     confirm: 'यह काम छोड़ें',
     confirmLeave: 'काम छोड़ दें',
-    holdingGoods: 'अगर ग्राहक का सामान आपके पास है तो संभालकर रखें। मदद टीम आपसे बात करेगी।',
+    holdingGoods: 'अगर ग्राहक का सामान आपके पास है तो संभालकर रखें। हमारी टीम आपसे बात करेगी।',
   },
   skipReasons: {
     unsafe: 'सुरक्षित नहीं लग रहा',
@@ -124,7 +124,7 @@ export const tasksTexts: typeof english = {
     supportHint: 'हमारी टीम को कॉल करें या लिखें',
   },
   active: {
-    title: 'चालू काम',
+    title: 'अभी का काम',
     arrived: 'पहुँच गए',
     done: 'हो गया',
     directions: 'रास्ता',

@@ -67,5 +67,6 @@ export const walletTexts: typeof english = {
     holderName: 'खाता किसके नाम पर है',
     holderNameHint: 'जो नाम पासबुक पर है',
     accountEnding: 'खाता ••{{last4}}',
+    savedText: 'अगली बार निकाले हुए पैसे इसी खाते में जाएँगे।',
   },
 };

@@ -15,7 +15,7 @@ export const newTaskTexts: typeof english = {
     coordinates: '{{point}} ke coordinates',
     coordinatesHint: 'Coordinates ya unke saath wala maps link paste karein.',
     useLocation: 'Meri location lein',
-    pay: 'Paise',
+    pay: 'Payment',
     payHint: '{{minPay}} se {{maxPay}} tak',
     estMinutes: 'Andaazan kitne minute',
     expiry: 'Kitni der khula rahe',
@@ -36,5 +36,6 @@ export const newTaskTexts: typeof english = {
       failed: 'SMS nahi gaya. Yeh code customer ko khud batayein. Yeh dobara nahi dikhega.',
       not_required: 'Yeh code customer ko batayein. Yeh dobara nahi dikhega.',
     },
+    noRecipientPhone: 'Customer ka mobile nahi daala hai, isliye code aapko khud batana hoga.',
   },
 };

@@ -23,7 +23,7 @@ export const staffActionsTexts: typeof english = {
     suspension: {
       label: 'Suspend karein',
       title: 'Is worker ko suspend karein?',
-      text: 'Naye task nahi milenge aur wajah dikhegi. Chalu task poora karna aur paise nikaalna jaari rahega.',
+      text: 'Naye task nahi milenge aur wajah dikhegi. Abhi ka task poora karna aur paise nikaalna jaari rahega.',
       confirm: 'Haan, suspend karein',
     },
     reinstatement: {

@@ -50,7 +50,7 @@ export const staffTexts: typeof english = {
     },
     overdue: {
       title: 'Late chal rahe task',
-      empty: 'Koi chalu task andaaze ke double time se upar nahi hai.',
+      empty: 'Koi bhi task andaaze ke double time se upar nahi hai.',
     },
   },
   review: {
@@ -106,7 +106,7 @@ export const staffTexts: typeof english = {
   adjust: {
     title: 'Extra paise dein',
     alreadyPaid: 'Is task par ab tak diye',
-    amount: 'Kitne paise jodne hain',
+    amount: 'Kitne rupaye jodne hain',
     amountHint: '{{maxAdjustment}} tak. Yeh wapas nahi liye ja sakte.',
     confirm: 'Wallet mein jodein',
     creditedTitle: '{{amount}} jud gaye',

@@ -127,7 +127,7 @@ export const tasksTexts: typeof english = {
     supportHint: 'Hamari team ko call karein ya likhein',
   },
   active: {
-    title: 'Chalu task',
+    title: 'Abhi ka task',
     arrived: 'Pahunch gaye',
     done: 'Ho gaya',
     directions: 'Raasta',

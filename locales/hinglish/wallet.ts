@@ -67,5 +67,6 @@ export const walletTexts: typeof english = {
     holderName: 'Account kiske naam par hai',
     holderNameHint: 'Jo naam passbook par hai',
     accountEnding: 'Account ••{{last4}}',
+    savedText: 'Agli baar nikaale hue paise isi account mein jayenge.',
   },
 };

@@ -1,24 +1,38 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { NetworkButton } from '@/components/ui/network-button';
 import { Notice } from '@/components/ui/notice';
+import { ResultView } from '@/components/ui/result-view';
 import { Screen } from '@/components/ui/screen';
 import { PageHeading, Section } from '@/components/ui/section';
 import { PayoutFields, usePayoutForm } from '@/components/wallet/payout-form';
 import { PayoutMethodCard } from '@/components/wallet/payout-method-card';
-import { useToast } from '@/context/toast';
 import { useWorkerSession } from '@/context/worker-session';
+import { goBack } from '@/lib/routes';
 
 export default function PayoutMethodScreen(): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
+
   const { worker, wallet } = useWorkerSession();
-  const { control, isDirty, saveMethod, submitForm } = usePayoutForm(() =>
-    showToast(t('common.saved')),
-  );
+  const { control, isDirty, saveMethod, submitForm } = usePayoutForm();
   const canChange = wallet.openWithdrawalId === null;
+
+  if (saveMethod.isSuccess) {
+    return (
+      <Screen title={t('payout.title')} footer={<Button label={t('common.ok')} onPress={goBack} />}>
+        <ResultView
+          icon="success"
+          tone="success"
+          title={t('common.saved')}
+          text={t('payout.savedText')}
+        />
+        {worker.payoutMethodId !== null && <PayoutMethodCard methodId={worker.payoutMethodId} />}
+      </Screen>
+    );
+  }
 
   return (
     <Screen

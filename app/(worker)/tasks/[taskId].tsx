@@ -2,9 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReturnHome } from '@/components/app/return-home';
 import { ListenButton } from '@/components/tasks/listen-button';
 import { OfferFacts } from '@/components/tasks/offer-card';
-import { ReturnHome } from '@/components/tasks/return-home';
 import { SkipForm } from '@/components/tasks/skip-form';
 import { StepList } from '@/components/tasks/step-list';
 import { TaskHeadline } from '@/components/tasks/task-headline';

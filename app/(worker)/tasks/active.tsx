@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReturnHome } from '@/components/app/return-home';
 import { LocationNotice } from '@/components/home/location-notice';
 import { CurrentStepCard } from '@/components/tasks/current-step-card';
 import { ListenButton } from '@/components/tasks/listen-button';
 import { RefusalNotice } from '@/components/tasks/outbox-notices';
 import { ProofStatus } from '@/components/tasks/proof-status';
-import { ReturnHome } from '@/components/tasks/return-home';
 import { SafetySheet } from '@/components/tasks/safety-sheet';
 import { StepAction } from '@/components/tasks/step-action';
 import { StepList } from '@/components/tasks/step-list';

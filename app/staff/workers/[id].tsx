@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WorkerDetails, WorkerSummary } from '@/components/profile/worker-summary';
-import { WorkerActions } from '@/components/staff/worker-actions';
+import { DeleteWorkerButton, WorkerActions } from '@/components/staff/worker-actions';
 import { WorkerActivity } from '@/components/staff/worker-activity';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
@@ -51,6 +51,7 @@ export default function StaffWorkerScreen(): ReactNode {
             <BalanceCard wallet={wallet} />
             <WorkerActivity workerId={id} />
             {worker && <WorkerDetails worker={worker} />}
+            {worker?.deletionRequestedAt === null && <DeleteWorkerButton workerId={id} />}
           </>
         )}
       </QueryView>

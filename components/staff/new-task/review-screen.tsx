@@ -88,6 +88,9 @@ export function ReviewScreen({ request, header, onBack }: Props): ReactNode {
     >
       <PageHeading title={t('newTask.reviewTitle')} description={t('newTask.reviewText')} />
       <Column gap="cards">
+        {request.proofCode !== null && request.recipientPhone === null && (
+          <Notice tone="warning" text={t('newTask.noRecipientPhone')} />
+        )}
         <TaskHeadline task={task} isLarge />
         <TaskMap task={task} />
         <TaskPoints task={task} />
