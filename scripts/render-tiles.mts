@@ -15,7 +15,7 @@ const tiles: TileFile[] = [];
 for (let zoom = MIN_ZOOM; zoom <= MAX_ZOOM; zoom += 1) {
   const scene = buildScene(zoom, places, seaRings);
   for (const address of getSceneTiles(scene)) {
-    tiles.push({ ...address, fileExtension: 'png', bytes: drawTile(scene, address) });
+    tiles.push({ ...address, fileExtension: 'webp', bytes: await drawTile(scene, address) });
   }
 }
 

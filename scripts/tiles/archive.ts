@@ -15,10 +15,10 @@ export interface TileFile extends TileAddress {
 /** Relative to the repository root, where npm runs scripts. */
 export const ARCHIVE_DIRECTORY = 'assets/map';
 
-const TILE_PATH_PATTERN = /^(\d+)[/\\](\d+)[/\\](\d+)\.(png|jpe?g)$/;
+const TILE_PATH_PATTERN = /^(\d+)[/\\](\d+)[/\\](\d+)\.(png|jpe?g|webp)$/;
 const SUPPORTED_TILE_SIZES_PX = [256, 512];
 
-/** Reads the `z/x/y.png` or `z/x/y.jpg` files under `tileDirectory`, and ignores other files. */
+/** Reads the `z/x/y.png`, `.jpg` or `.webp` files under `tileDirectory`, and ignores other files. */
 export async function readTileDirectory(tileDirectory: string): Promise<TileFile[]> {
   const tiles: TileFile[] = [];
   for (const filePath of (await readdir(tileDirectory, { recursive: true })).sort()) {
@@ -46,7 +46,7 @@ async function getTileFormat(
   tiles: TileFile[],
 ): Promise<Pick<TileIndex, 'fileExtension' | 'tileSizePx'>> {
   const [firstTile, ...otherTiles] = tiles;
-  if (!firstTile) throw new Error('found no tile, expected files named z/x/y.png or z/x/y.jpg');
+  if (!firstTile) throw new Error('found no tile, expected files named z/x/y.png, .jpg or .webp');
   const { fileExtension } = firstTile;
   const tileSizePx = await getTileSizePx(firstTile);
   for (const tile of otherTiles) {

@@ -1,17 +1,18 @@
 import { createCanvas, Path2D, type SKRSContext2D } from '@napi-rs/canvas';
+import sharp from 'sharp';
 
 import { MAP_COLORS } from '@/components/map/map-colors';
 import { type Point, TILE_SIZE_DP, type TileAddress } from '@/lib/map/projection';
 
-import { createGradient, encodeIndexedPng, parseColor } from './indexed-png';
 import { type Label, LABEL_STYLES } from './labels';
+import { createGradient, parseColor, quantizePixels } from './palette';
 import type { Scene } from './scene';
 
 const PIXELS_PER_DP = 2;
 const TILE_SIZE_PX = TILE_SIZE_DP * PIXELS_PER_DP;
 const GRID_STEP_DP = 32;
 
-// The gradients hold the shades of antialiased edges.
+// Few colors compress well. The gradients hold the shades of antialiased edges.
 const PALETTE = [
   ...Object.values(MAP_COLORS).map(parseColor),
   ...createGradient(MAP_COLORS.serviceArea, MAP_COLORS.water, 1),
@@ -37,8 +38,8 @@ function drawLabel(context: SKRSContext2D, label: Label): void {
   context.fill(createCircle({ x, y }, dotRadius));
 }
 
-/** Returns the tile as a PNG. */
-export function drawTile({ sea, areas, labels }: Scene, tile: TileAddress): Buffer {
+/** Returns the tile as a lossless WebP. */
+export function drawTile({ sea, areas, labels }: Scene, tile: TileAddress): Promise<Buffer> {
   const left = tile.x * TILE_SIZE_DP;
   const top = tile.y * TILE_SIZE_DP;
   const context = createCanvas(TILE_SIZE_PX, TILE_SIZE_PX).getContext('2d');
@@ -73,5 +74,8 @@ export function drawTile({ sea, areas, labels }: Scene, tile: TileAddress): Buff
   context.lineWidth = 3;
   for (const label of labels) drawLabel(context, label);
 
-  return encodeIndexedPng(context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX), PALETTE);
+  const { data, width, height } = context.getImageData(0, 0, TILE_SIZE_PX, TILE_SIZE_PX);
+  return sharp(quantizePixels(data, PALETTE), { raw: { width, height, channels: 4 } })
+    .webp({ lossless: true })
+    .toBuffer();
 }

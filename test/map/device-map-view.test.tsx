@@ -41,11 +41,11 @@ beforeEach(() => {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('Android with no API key shows extracted PNG files and mounts no map SDK', async () => {
+test('Android with no API key shows extracted WebP files and mounts no map SDK', async () => {
   await renderOnDevice('android', false);
 
   const { uri } = screen.getAllByTestId('map-tile')[0].props.source;
-  expect(contentsByUri.get(uri).toString('latin1', 1, 4)).toBe('PNG');
+  expect(contentsByUri.get(uri).toString('latin1', 8, 12)).toBe('WEBP');
   expect(screen.queryByTestId('native-map')).toBeNull();
 });
 
