@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { Slot } from 'expo-router';
-import { act, fireEventAsync, renderRouter, screen } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 
 import { ErrorBoundary } from '@/app/_layout';
 import { Text } from '@/components/ui/text';

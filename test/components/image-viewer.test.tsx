@@ -9,10 +9,10 @@ import { renderComponent } from './render-component';
 
 beforeEach(() => jest.useFakeTimers());
 
-function getScale() {
+function getTransform() {
   act(() => jest.runOnlyPendingTimers());
   const [viewport] = screen.UNSAFE_root.findAll(({ props }) => 'jestAnimatedStyle' in props);
-  return getAnimatedStyle(viewport).transform.at(-1).scale;
+  return getAnimatedStyle(viewport).transform;
 }
 
 test.each([
@@ -27,5 +27,5 @@ test.each([
 
   buttonNames.forEach((name) => fireEvent.press(screen.getByRole('button', { name })));
 
-  expect(getScale()).toBeCloseTo(expected);
+  expect(getTransform()).toContainEqual({ scale: expect.closeTo(expected) });
 });

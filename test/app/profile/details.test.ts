@@ -5,6 +5,7 @@ import {
   findText,
   getTexts,
   press,
+  restartApp,
   setAirplaneMode,
   setUpApp,
   startApp,
@@ -78,12 +79,14 @@ test('a chosen language applies at once and is saved to the profile', async () =
   );
 });
 
-test('a language that is chosen with no network is saved when the network returns', async () => {
+test('a language that is chosen with no network is saved after a restart and a reconnect', async () => {
   const worker = await openProfile();
   await setAirplaneMode(true);
   await press('हिं', 'radio');
   await findRole('tab', hi.tabs.wallet);
 
+  await restartApp();
+  await findRole('tab', hi.tabs.wallet);
   await setAirplaneMode(false);
 
   await waitForScreen(async () =>

@@ -13,6 +13,7 @@ import {
   advanceTime,
   findRole,
   findText,
+  openRoute,
   press,
   setUpApp,
   startApp,
@@ -100,6 +101,15 @@ test.each(['/staff', '/staff/tasks/new', '/staff/withdrawals/withdrawal-1'])(
     expect(await findRole('heading', 'Hello, Ravi Kumar')).toBeOnTheScreen();
   },
 );
+
+test('a worker who follows a staff link while the app runs is sent Home', async () => {
+  await startApp({ user: await createApprovedWorker(), url: '/wallet' });
+  await findText('Transactions');
+
+  openRoute('/staff/profiles');
+
+  expect(await findRole('heading', 'Hello, Ravi Kumar')).toBeOnTheScreen();
+});
 
 test('a signed-out user who opens a staff link sees Sign-in', async () => {
   await startApp({ url: '/staff/profiles' });

@@ -63,3 +63,20 @@ test('the cause of a retry does not survive a restart', async () => {
 
   expect(store.getState().retryErrorCode).toBeNull();
 });
+
+test('opening the outbox writes nothing, so that it opens on a full disk', async () => {
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  await openOutbox('worker-1');
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+});
+
+test('a new action clears the earlier refusal', async () => {
+  const store = await openOutbox('worker-1');
+  await store.updateState({ refusal: 'photo_missing' });
+
+  await enqueueAction(store, buildStepAction(0));
+
+  expect(store.getState().refusal).toBeNull();
+});
