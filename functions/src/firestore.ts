@@ -5,6 +5,7 @@ import {
   type CollectionReference,
   type DocumentData,
   type DocumentReference,
+  type Firestore,
   type FirestoreDataConverter,
   getFirestore,
   GrpcStatus,
@@ -70,14 +71,48 @@ export async function findDocument<T>(
   return snapshot.data() ?? null;
 }
 
+function requireDocument<T>(ref: DocumentReference<T>, document: T | null): T {
+  if (document === null) throw new AppError('not_found', `document ${ref.path} does not exist`);
+  return document;
+}
+
 /** Resolves to the document at `ref`, or rejects with `not_found`. */
 export async function readDocument<T>(
   ref: DocumentReference<T>,
   transaction?: Transaction,
 ): Promise<T> {
-  const document = await findDocument(ref, transaction);
-  if (document === null) throw new AppError('not_found', `document ${ref.path} does not exist`);
-  return document;
+  return requireDocument(ref, await findDocument(ref, transaction));
+}
+
+interface OptionalRef<T> {
+  optionalRef: DocumentReference<T>;
+}
+
+type BatchRef = DocumentReference<unknown> | OptionalRef<unknown>;
+type DocumentOf<Ref> =
+  Ref extends OptionalRef<infer T> ? T | null : Ref extends DocumentReference<infer T> ? T : never;
+type DocumentsOf<Refs> = { [Index in keyof Refs]: DocumentOf<Refs[Index]> };
+
+/** Makes `readBatch` return null when the document at `ref` is missing. */
+export function allowMissing<T>(ref: DocumentReference<T>): OptionalRef<T> {
+  return { optionalRef: ref };
+}
+
+/**
+ * `readDocument` for several `refs` in one round trip. In a transaction, concurrent single reads
+ * take two, because the SDK sends the first one alone.
+ */
+export async function readBatch<const Refs extends BatchRef[]>(
+  reader: Transaction | Firestore,
+  refs: Refs,
+): Promise<DocumentsOf<Refs>> {
+  const snapshots = await reader.getAll(
+    ...refs.map((ref) => ('optionalRef' in ref ? ref.optionalRef : ref)),
+  );
+  return refs.map((ref, index) => {
+    const document = snapshots[index]?.data() ?? null;
+    return 'optionalRef' in ref ? document : requireDocument(ref, document);
+  }) as DocumentsOf<Refs>;
 }
 
 export async function readDocuments<T>(query: Query<T>, transaction?: Transaction): Promise<T[]> {

@@ -6,7 +6,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { hasErrorCode } from '../has-error-code';
 import { idSchema } from '../schemas';
 import { getSkipRef, writeTask } from './task-documents';
@@ -22,10 +22,10 @@ function assignIfEligible(
 ): Promise<'accepted' | 'taken'> {
   const workerRef = getRef('workers', callerId);
   return runTransaction(async (transaction) => {
-    const [task, worker, skip] = await Promise.all([
-      findDocument(getRef('tasks', taskId), transaction),
-      readDocument(workerRef, transaction),
-      findDocument(getSkipRef(callerId, taskId), transaction),
+    const [task, worker, skip] = await readBatch(transaction, [
+      allowMissing(getRef('tasks', taskId)),
+      workerRef,
+      allowMissing(getSkipRef(callerId, taskId)),
     ]);
     if (task?.assignedWorkerId === callerId) return 'accepted';
 

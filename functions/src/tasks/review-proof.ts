@@ -3,7 +3,7 @@ import { closeTask } from '@/domain/task-transitions';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { getRef, readDocument, runTransaction } from '../firestore';
+import { getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { writeTask } from './task-documents';
 import { notifyWorker } from '../push/notify-worker';
 import { idSchema, reviewDecisionSchema } from '../schemas';
@@ -20,10 +20,7 @@ export const reviewProof = defineCallable({
     const reason = request.decision === 'reject' ? request.reason : null;
 
     const review = await runTransaction(async (transaction) => {
-      const [task, proof] = await Promise.all([
-        readDocument(getRef('tasks', taskId), transaction),
-        readDocument(proofRef, transaction),
-      ]);
+      const [task, proof] = await readBatch(transaction, [getRef('tasks', taskId), proofRef]);
       const isRepeat = proof.status === status && proof.reviewedBy === callerId;
       if (isRepeat) return null;
       if (task.status !== 'submitted') {

@@ -6,13 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import {
-  findDocument,
-  getOffersCollection,
-  getRef,
-  readDocument,
-  runTransaction,
-} from '../firestore';
+import { allowMissing, getOffersCollection, getRef, readBatch, runTransaction } from '../firestore';
 import { dateTimeSchema, idSchema } from '../schemas';
 import { clearActiveTask, getSkipRef, writeTask } from './task-documents';
 import { openServerTicket } from '../support/server-tickets';
@@ -39,10 +33,10 @@ export const skipTask = defineCallable({
     const skipRef = getSkipRef(workerId, taskId);
 
     await runTransaction(async (transaction) => {
-      const [task, worker, earlierSkip] = await Promise.all([
-        readDocument(taskRef, transaction),
-        readDocument(getRef('workers', workerId), transaction),
-        findDocument(skipRef, transaction),
+      const [task, worker, earlierSkip] = await readBatch(transaction, [
+        taskRef,
+        getRef('workers', workerId),
+        allowMissing(skipRef),
       ]);
       if (earlierSkip) return;
       if (!isVerified(worker)) {

@@ -6,7 +6,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { allowMissing, getRef, readBatch, runTransaction } from '../firestore';
 import { coordinatesSchema, dateTimeSchema, idSchema } from '../schemas';
 import { assertStepsDone, checkEvidence, type Submission } from './check-evidence';
 import { assertTaskActive, assertTaskAssigned, clearActiveTask, writeTask } from './task-documents';
@@ -68,10 +68,10 @@ async function storeProof(
 ): Promise<ProofResult> {
   const { workerId, evidence, receivedAt } = submission;
   const proofRef = getRef('proofs', taskId);
-  const [task, earlierProof, wallet] = await Promise.all([
-    readDocument(getRef('tasks', taskId), transaction),
-    findDocument(proofRef, transaction),
-    readDocument(getRef('wallets', workerId), transaction),
+  const [task, earlierProof, wallet] = await readBatch(transaction, [
+    getRef('tasks', taskId),
+    allowMissing(proofRef),
+    getRef('wallets', workerId),
   ]);
   assertTaskAssigned(task, workerId);
   if (earlierProof) return getProofResult(task, earlierProof.flag);

@@ -1,18 +1,18 @@
 import { AppError } from '@/domain/errors';
-import { getAdjustmentError } from '@/domain/wallet';
+import { getAdjustmentEntryId, getAdjustmentError } from '@/domain/wallet';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import {
-  findDocument,
+  allowMissing,
   getRef,
   queryByWorker,
-  readDocument,
+  readBatch,
   readDocuments,
   runTransaction,
 } from '../firestore';
 import { idSchema, shortTextSchema } from '../schemas';
-import { getAdjustmentEntryId, recordAdjustment } from './ledger';
+import { recordAdjustment } from './ledger';
 import { assertTaskAssigned, getSkipRef } from '../tasks/task-documents';
 
 export const adjustBalance = defineCallable({
@@ -27,16 +27,12 @@ export const adjustBalance = defineCallable({
   }),
   async handle({ requestId, taskId, workerId, amountPaise, reason }, { callerId, now }) {
     await runTransaction(async (transaction) => {
-      const [wallet, worker, task, skip, earlierEntry, taskEntries] = await Promise.all([
-        readDocument(getRef('wallets', workerId), transaction),
-        findDocument(getRef('workers', workerId), transaction),
-        readDocument(getRef('tasks', taskId), transaction),
-        findDocument(getSkipRef(workerId, taskId), transaction),
-        findDocument(getRef('ledgerEntries', getAdjustmentEntryId(requestId)), transaction),
-        readDocuments(
-          queryByWorker('ledgerEntries', workerId).where('taskId', '==', taskId),
-          transaction,
-        ),
+      const [wallet, worker, task, skip, earlierEntry] = await readBatch(transaction, [
+        getRef('wallets', workerId),
+        allowMissing(getRef('workers', workerId)),
+        getRef('tasks', taskId),
+        allowMissing(getSkipRef(workerId, taskId)),
+        allowMissing(getRef('ledgerEntries', getAdjustmentEntryId(requestId))),
       ]);
       const isRepeat = earlierEntry?.workerId === workerId && earlierEntry.taskId === taskId;
       if (isRepeat) return;
@@ -51,6 +47,10 @@ export const adjustBalance = defineCallable({
         throw new AppError('worker_not_found', `worker ${workerId} is deactivated`);
       // A worker who accepted the task and then left it can still be paid for the trip.
       if (!skip?.wasAccepted) assertTaskAssigned(task, workerId);
+      const taskEntries = await readDocuments(
+        queryByWorker('ledgerEntries', workerId).where('taskId', '==', taskId),
+        transaction,
+      );
       const errorCode = getAdjustmentError(taskEntries, amountPaise);
       if (errorCode)
         throw new AppError(errorCode, `amountPaise ${amountPaise} was refused with "${errorCode}"`);

@@ -1,7 +1,7 @@
 import { isWithdrawalOpen, type Settlement, type Withdrawal } from '@/domain/withdrawal';
 import * as logger from 'firebase-functions/logger';
 
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { findDocument, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import type { BackendServices, PayoutGateway, PayoutResult } from '../services';
 import { recordSettlement } from './ledger';
 import { notifySettlement } from './notify-settlement';
@@ -37,9 +37,9 @@ async function requestPayout(
 /** Resolves to false when the withdrawal was settled during the gateway call. */
 function settleIfOpen({ id, workerId }: Withdrawal, settlement: Settlement): Promise<boolean> {
   return runTransaction(async (transaction) => {
-    const [withdrawal, wallet] = await Promise.all([
-      readDocument(getRef('withdrawals', id), transaction),
-      readDocument(getRef('wallets', workerId), transaction),
+    const [withdrawal, wallet] = await readBatch(transaction, [
+      getRef('withdrawals', id),
+      getRef('wallets', workerId),
     ]);
     if (!isWithdrawalOpen(withdrawal)) return false;
     recordSettlement(transaction, wallet, {

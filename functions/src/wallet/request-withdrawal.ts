@@ -3,7 +3,7 @@ import { getWithdrawalError } from '@/domain/withdrawal';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { allowMissing, getRef, readBatch, runTransaction } from '../firestore';
 import { deriveDocumentId } from '../hashing';
 import { idSchema } from '../schemas';
 import { openWithdrawal } from './ledger';
@@ -16,10 +16,10 @@ export const requestWithdrawal = defineCallable({
     const withdrawalId = deriveDocumentId(callerId, requestId);
 
     await runTransaction(async (transaction) => {
-      const [wallet, worker, earlierWithdrawal] = await Promise.all([
-        readDocument(getRef('wallets', callerId), transaction),
-        readDocument(getRef('workers', callerId), transaction),
-        findDocument(getRef('withdrawals', withdrawalId), transaction),
+      const [wallet, worker, earlierWithdrawal] = await readBatch(transaction, [
+        getRef('wallets', callerId),
+        getRef('workers', callerId),
+        allowMissing(getRef('withdrawals', withdrawalId)),
       ]);
       if (earlierWithdrawal) return;
 

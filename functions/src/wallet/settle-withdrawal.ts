@@ -5,7 +5,7 @@ import { isWithdrawalOpen, type Settlement, type Withdrawal } from '@/domain/wit
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { createParsedSchema, idSchema, shortTextSchema } from '../schemas';
 import { recordSettlement } from './ledger';
 import { notifySettlement } from './notify-settlement';
@@ -68,9 +68,9 @@ export const settleWithdrawal = defineCallable({
       assertSettleable(withdrawal, settlement, callerId);
 
       const { workerId } = withdrawal;
-      const [wallet, worker] = await Promise.all([
-        readDocument(getRef('wallets', workerId), transaction),
-        findDocument(getRef('workers', workerId), transaction),
+      const [wallet, worker] = await readBatch(transaction, [
+        getRef('wallets', workerId),
+        allowMissing(getRef('workers', workerId)),
       ]);
       // A deactivated worker cannot sign in to see the reversal.
       if (worker === null && settlement.status === 'failed') {

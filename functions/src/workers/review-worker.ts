@@ -2,7 +2,7 @@ import { AppError } from '@/domain/errors';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { getRef, readDocument, runTransaction } from '../firestore';
+import { getRef, readBatch, runTransaction } from '../firestore';
 import { notifyWorker } from '../push/notify-worker';
 import { dateTimeSchema, idSchema, reviewDecisionSchema } from '../schemas';
 
@@ -18,10 +18,7 @@ export const reviewWorker = defineCallable({
     const rejectReason = request.decision === 'reject' ? request.reason : null;
 
     const reviewedWorker = await runTransaction(async (transaction) => {
-      const [worker, verification] = await Promise.all([
-        readDocument(workerRef, transaction),
-        readDocument(verificationRef, transaction),
-      ]);
+      const [worker, verification] = await readBatch(transaction, [workerRef, verificationRef]);
       // Another reviewer can reject, and the worker resubmit, while this reviewer's screen is open.
       if (verification.submittedAt.getTime() !== submittedAt.getTime()) {
         throw new AppError(

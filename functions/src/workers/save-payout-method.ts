@@ -4,17 +4,20 @@ import {
   type PayoutDetails,
   type PayoutMethod,
 } from '@/domain/payout-method';
-import type { Transaction } from 'firebase-admin/firestore';
+import { type Firestore, getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
-import { getCollection, getRef, readDocument, runTransaction } from '../firestore';
+import { getCollection, getRef, readBatch, runTransaction } from '../firestore';
 
-async function assertMethodChangeable(workerId: string, transaction?: Transaction): Promise<void> {
-  const [wallet] = await Promise.all([
-    readDocument(getRef('wallets', workerId), transaction),
+async function assertMethodChangeable(
+  reader: Transaction | Firestore,
+  workerId: string,
+): Promise<void> {
+  const [wallet] = await readBatch(reader, [
+    getRef('wallets', workerId),
     // A deleted worker's ID token stays valid for up to an hour.
-    readDocument(getRef('workers', workerId), transaction),
+    getRef('workers', workerId),
   ]);
   if (wallet.openWithdrawalId !== null) {
     throw new AppError('withdrawal_already_open', `withdrawal ${wallet.openWithdrawalId} is open`);
@@ -46,7 +49,7 @@ export const savePayoutMethod = defineCallable({
     ])
     .transform(normalizePayoutDetails),
   async handle(details, { callerId: workerId, services }) {
-    await assertMethodChangeable(workerId);
+    await assertMethodChangeable(getFirestore(), workerId);
     const validation = await services.payoutGateway.validate({ workerId, details });
     if (!validation.isValid) {
       throw new AppError(
@@ -58,7 +61,7 @@ export const savePayoutMethod = defineCallable({
     const methodRef = getCollection('payoutMethods').doc();
     await runTransaction(async (transaction) => {
       // A withdrawal can open while the gateway validates.
-      await assertMethodChangeable(workerId, transaction);
+      await assertMethodChangeable(transaction, workerId);
       transaction.create(methodRef, {
         ...maskDetails(details),
         id: methodRef.id,

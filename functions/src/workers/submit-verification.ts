@@ -13,7 +13,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
-import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
+import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { computeKeyedHash } from '../hashing';
 import { assertOwnUpload, deleteUploads } from '../media/uploads';
 import { dateTimeSchema, idSchema } from '../schemas';
@@ -92,9 +92,9 @@ export const submitVerification = defineCallable({
     const keys = Object.values(photoKeys);
 
     await runTransaction(async (transaction) => {
-      const [worker, previous] = await Promise.all([
-        readDocument(workerRef, transaction),
-        findDocument(getRef('verifications', workerId), transaction),
+      const [worker, previous] = await readBatch(transaction, [
+        workerRef,
+        allowMissing(getRef('verifications', workerId)),
       ]);
       const { idNumberMasked, hash } = await resolveIdNumber(
         transaction,
