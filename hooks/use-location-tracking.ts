@@ -6,7 +6,7 @@ import { useServices } from '@/context/services';
 import { useWorker } from '@/context/worker-session';
 import type { Coordinates } from '@/domain/geo';
 import { SECOND_MS } from '@/domain/time';
-import { storeLocation } from '@/lib/api/workers';
+import { fetchIsOnline, storeLocation } from '@/lib/api/workers';
 import { requestPosition } from '@/lib/location';
 
 import { CLOCK_OFFSET_QUERY_KEY } from './use-clock-offset';
@@ -20,8 +20,12 @@ function useStorePosition(): (position: Coordinates) => void {
   const worker = useWorker();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (position: Coordinates) => storeLocation(firestore, worker, position),
-    onSuccess: (clockOffsetMs) => queryClient.setQueryData(CLOCK_OFFSET_QUERY_KEY, clockOffsetMs),
+    async mutationFn(position: Coordinates) {
+      // At startup, `worker` comes from the phone's cache and can predate being set offline.
+      if (!(await fetchIsOnline(firestore, worker.id))) return;
+      const clockOffsetMs = await storeLocation(firestore, worker, position);
+      queryClient.setQueryData(CLOCK_OFFSET_QUERY_KEY, clockOffsetMs);
+    },
   }).mutate;
 }
 

@@ -18,6 +18,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { Worker } from '@/domain/worker';
 
 import { getCollection, waitForWrite } from './firestore';
+import { createDocumentListener } from './listeners';
 
 type LocationUpdate = Coordinates & { at: FieldValue };
 
@@ -41,6 +42,23 @@ export function updateWorker(
   update: WorkerUpdate,
 ): Promise<void> {
   return waitForWrite(updateDoc(doc(firestore, 'workers', workerId), update));
+}
+
+/**
+ * Waits for a connection, where `getDocFromServer` would reject. It shares the session's listener
+ * on the worker, so it costs no read.
+ */
+export function fetchIsOnline(firestore: Firestore, workerId: string): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    const unsubscribe = createDocumentListener('workers', workerId).subscribe(
+      firestore,
+      (worker) => {
+        unsubscribe();
+        resolve(worker?.online === true);
+      },
+      reject,
+    );
+  });
 }
 
 /** Stores `position`, and resolves to the server's time of that write minus the phone's time. */
