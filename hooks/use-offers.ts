@@ -48,7 +48,7 @@ export function useOffers(): QueryState<Offer[]> {
   return { ...offersQuery, data: offersQuery.data && sortOffers(offers) };
 }
 
-/** `data` is null when the task is not offered to the worker. */
+/** `data` is null when the task is not offered to the worker, or has expired. */
 export function useOffer(taskId: string): QueryState<Offer | null> {
   const workerId = useWorker().id;
   const offerQuery = useListener(createFirstItemListener(queryOffer(workerId, taskId)));
@@ -56,7 +56,9 @@ export function useOffer(taskId: string): QueryState<Offer | null> {
     queryKey: queryOffers(workerId).key,
     queryFn: skipToken,
   });
-  if (offerQuery.data !== undefined) return offerQuery;
   // Home's copy opens at once, and with no network. A push can name an offer that Home lacks.
-  return { ...offerQuery, data: listedOffers?.find((offer) => offer.taskId === taskId) };
+  const listedOffer = listedOffers?.find((offer) => offer.taskId === taskId);
+  const offer = offerQuery.data === undefined ? listedOffer : offerQuery.data;
+  const [unexpiredOffer = null] = useUnexpiredOffers(offer ? [offer] : []);
+  return { ...offerQuery, data: offer && unexpiredOffer };
 }
