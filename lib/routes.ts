@@ -73,7 +73,7 @@ export function goHome(): void {
 
 export function openPushScreen(data: PushData): void {
   const route = getPushRoute(data);
-  // `navigate` would put a second tab navigator on the stack.
-  if (route === '/home') goHome();
+  // From a screen on top of the tabs, `navigate` would push a second tab navigator.
+  if (route === '/home' && router.canDismiss()) goHome();
   else router.navigate(route);
 }
