@@ -49,7 +49,7 @@ function DatePicker({ value, labels, onConfirm, onCancel }: DatePickerProps) {
 function createLocation(): LocationService {
   return {
     ...createFakePermission('locationPermission'),
-    isApproximate: async () => false,
+    isApproximate: async () => getDeviceSettings().isLocationApproximate,
     isEnabled: async () => getDeviceSettings().isLocationEnabled,
     async getPosition() {
       const { isLocationEnabled, locationPermission } = getDeviceSettings();
@@ -103,7 +103,7 @@ function createDeviceServices(): Omit<Services, 'firebase'> {
     camera: { ...createFakePermission('cameraPermission'), Viewfinder },
     imagePicker: { pickImage: async () => createImageFile(), getPendingImage: async () => null },
     photos: {
-      deleteOriginals: () => Promise.resolve(),
+      deleteOriginals: async () => device.cacheFiles.clear(),
       async compressPhoto(uri) {
         const base64 = device.cacheFiles.get(uri);
         if (base64 === undefined) throw new Error(`no file exists at ${uri}`);

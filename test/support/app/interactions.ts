@@ -18,14 +18,12 @@ export function getTexts(element = screen.UNSAFE_root) {
 
 /** `waitFor`, whose error lists the visible texts instead of the element tree. */
 export function waitForScreen<T>(getValue: () => T) {
-  return waitFor(getValue, {
-    onTimeout(error) {
-      const [summary] = error.message.split(/\n\n\S*</);
-      const message = `${summary}\n\nVisible texts: ${getTexts().join(' | ')}`;
-      return Object.assign(new Error(message), {
-        stack: error.stack?.replace(error.message, () => message),
-      });
-    },
+  return waitFor(getValue).catch((error) => {
+    const [summary] = error.message.split(/\n\n\S*</);
+    const message = `${summary}\n\nVisible texts: ${getTexts().join(' | ')}`;
+    throw Object.assign(new Error(message), {
+      stack: error.stack?.replace(error.message, () => message),
+    });
   });
 }
 
