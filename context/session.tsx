@@ -2,6 +2,7 @@ import { onAuthStateChanged, type User } from 'firebase/auth';
 import { createContext, type ReactNode, use, useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { getRole } from '@/domain/staff';
 import type { Account, Preferences } from '@/lib/preferences';
 import { clearCaches, type PersistedStore } from '@/lib/storage';
 
@@ -13,7 +14,7 @@ const AccountContext = createContext<Account | null>(null);
 
 async function readAccount(user: User): Promise<Account> {
   const { claims } = await user.getIdTokenResult();
-  return { uid: user.uid, role: claims.role === 'reviewer' ? 'reviewer' : 'worker' };
+  return { uid: user.uid, role: getRole(claims) };
 }
 
 export function SessionProvider({ preferences, children }: Props): ReactNode {

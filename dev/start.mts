@@ -1,11 +1,12 @@
 import { parseArgs } from 'node:util';
 
 import { exitOnStartupError } from './emulators';
+import { connectAdminSdk } from './emulators/admin-sdk';
+import { DEV_EMULATORS } from './environment';
 import { scheduleJobs, startBackend, watchFunctions } from './launcher/backend';
 import { startExpoServer } from './launcher/expo-server.mts';
 import { forwardBackendPorts, getLanAddress } from './launcher/lan';
 import { printInstructions, printPush, printSms } from './launcher/terminal';
-import { connectAdminSdk } from './seed/admin';
 import { seedBaseData, seedQueues } from './seed/seed-database';
 
 const { values: flags } = parseArgs({
@@ -31,7 +32,7 @@ let isStopRequested = false;
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'])
   process.on(signal, () => (isStopRequested = true));
 
-connectAdminSdk();
+connectAdminSdk(DEV_EMULATORS);
 const reviewer = await seedBaseData();
 await seedQueues(reviewer);
 await watchFunctions();

@@ -30,8 +30,8 @@ export interface TransferInstructions {
 
 export type LockResult =
   | ({ status: 'locked' } & TransferInstructions)
-  | { status: 'held_by_other'; holderPhone: string }
-  | { status: 'statement_check_required'; holderPhone: string; unlockCount: number };
+  | { status: 'held_by_other'; holderPhone: string | null }
+  | { status: 'statement_check_required'; holderPhone: string | null; unlockCount: number };
 
 interface Callable<Request, Response = null> {
   request: Request;

@@ -17,7 +17,7 @@ export interface BoundingBox {
 
 const MAX_JITTER_KM = 0.11;
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine distance between `from` and `to`. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {

@@ -3,7 +3,7 @@ import type { Task, TaskDescription } from './task';
 import { getWorkError, type Worker } from './worker';
 
 export const MATCH_RADIUS_KM = 5;
-export const MAX_DISTANCE_DRIFT_KM = 0.3;
+const MAX_DISTANCE_DRIFT_KM = 0.3;
 
 /** Derived data: one document per eligible worker and task. */
 export interface Offer extends TaskDescription {

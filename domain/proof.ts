@@ -2,7 +2,7 @@ import { type Coordinates, type DevicePosition, getDistanceKm } from './geo';
 import { getTaskPoint, type TaskDescription } from './task';
 
 export const MAX_CODE_ATTEMPTS = 3;
-export const MAX_PROOF_DISTANCE_KM = 0.3;
+const MAX_PROOF_DISTANCE_KM = 0.3;
 
 export const UNFINISHED_REASONS = ['shop_closed', 'recipient_absent', 'no_code'] as const;
 export type UnfinishedReason = (typeof UNFINISHED_REASONS)[number];

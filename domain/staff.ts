@@ -6,3 +6,7 @@ export interface StaffAction {
   at: Date;
   reason: string;
 }
+
+export function getRole(claims: Record<string, unknown> = {}): Role {
+  return claims.role === 'reviewer' ? 'reviewer' : 'worker';
+}

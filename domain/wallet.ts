@@ -89,3 +89,7 @@ export function getAdjustmentError(
   const adjustedPaise = sumEntries(taskEntries.filter((entry) => entry.kind === 'adjustment'));
   return adjustedPaise + amountPaise > MAX_ADJUSTMENT_PAISE ? 'adjustment_above_maximum' : null;
 }
+
+export function getAdjustmentEntryId(requestId: string): string {
+  return `adjustment_${requestId}`;
+}

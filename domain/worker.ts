@@ -39,8 +39,8 @@ export interface Worker {
   createdAt: Date;
 }
 
-export const MIN_AGE_YEARS = 18;
-export const MAX_AGE_YEARS = 100;
+const MIN_AGE_YEARS = 18;
+const MAX_AGE_YEARS = 100;
 export const IDLE_TIMEOUT_MS = 2 * HOUR_MS;
 
 export function createDraftWorker(

@@ -20,13 +20,13 @@ export function useOutboxSender(): void {
 
   useEffect(() => {
     const sender = startSender(outbox, createTransport(firebase.functions, files));
-    function flushIf(isReady: boolean): void {
+    function flushOutboxIfReady(isReady: boolean): void {
       if (isReady) sender.flush();
     }
     const cleanups = [
       sender.stop,
-      network.watchConnection(flushIf),
-      focusManager.subscribe(flushIf),
+      network.watchConnection(flushOutboxIfReady),
+      focusManager.subscribe(flushOutboxIfReady),
     ];
     return () => cleanups.forEach((cleanUp) => cleanUp());
   }, [outbox, firebase, files, network]);

@@ -74,7 +74,6 @@ export const TEXT_VARIANTS = {
 } as const;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
-export type FontWeight = (typeof TEXT_VARIANTS)[TextVariant]['weight'];
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;

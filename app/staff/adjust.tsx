@@ -17,7 +17,12 @@ import { TextField } from '@/components/ui/text-field';
 import { LedgerRow } from '@/components/wallet/ledger-row';
 import { formatRupees } from '@/domain/money';
 import { parseOrThrow, parseRupees } from '@/domain/parsers';
-import { getAdjustmentError, type LedgerEntry, sumEntries } from '@/domain/wallet';
+import {
+  getAdjustmentEntryId,
+  getAdjustmentError,
+  type LedgerEntry,
+  sumEntries,
+} from '@/domain/wallet';
 import { useCallable } from '@/hooks/use-callable';
 import { useDocument, useListener } from '@/hooks/use-listener';
 import { createListListener } from '@/lib/api/listeners';
@@ -41,7 +46,7 @@ function AdjustmentForm({
   const task = useDocument('tasks', taskId).data;
 
   // The ledger confirms the credit even when the callable's response is lost.
-  const newEntry = entries.find(({ id }) => id.endsWith(requestId));
+  const newEntry = entries.find(({ id }) => id === getAdjustmentEntryId(requestId));
   if (newEntry) {
     return (
       <Screen title={t('adjust.title')} footer={<Button label={t('common.ok')} onPress={goBack} />}>

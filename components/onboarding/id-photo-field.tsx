@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 
 import { CameraModal } from '@/components/media/camera-modal';
 import { Photo, StoredPhoto } from '@/components/media/photo';
-import { ProgressBar } from '@/components/ui/app-bar';
 import { Button } from '@/components/ui/button';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { IconLabel } from '@/components/ui/icon-label';
 import { Row } from '@/components/ui/layout';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption } from '@/components/ui/text';
 import type { IdPhotoField as FieldName } from '@/domain/verification';
 import { useGallery } from '@/hooks/use-gallery';

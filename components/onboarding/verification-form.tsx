@@ -3,6 +3,7 @@ import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { DiscardGuard } from '@/components/ui/discard-guard';
 import { FieldFrame } from '@/components/ui/field-frame';
 import { NetworkButton } from '@/components/ui/network-button';
 import { Notice } from '@/components/ui/notice';
@@ -23,9 +24,10 @@ export function VerificationForm({ draftStore, previous, consentedAt }: Applicat
   const { t } = useTranslation();
   const { idType, idFrontKey, idBackKey, selfieKey } = useStore(draftStore);
   const { control, handleSubmit, clearErrors } = useForm({ defaultValues: { idNumber: '' } });
-  const { isSubmitted } = useFormState({ control });
+  const { isDirty, isSubmitted } = useFormState({ control });
   const submitVerification = useCallable('submitVerification');
 
+  const isSubmitting = submitVerification.isPending || submitVerification.isSuccess;
   const previousNumber = previous?.idType === idType ? previous.idNumberMasked : null;
   const hasPhotos = idFrontKey !== null && idBackKey !== null && selfieKey !== null;
   const submitForm = handleSubmit(({ idNumber }) => {
@@ -53,7 +55,7 @@ export function VerificationForm({ draftStore, previous, consentedAt }: Applicat
           )}
           <NetworkButton
             label={t('verification.submit')}
-            isLoading={submitVerification.isPending || submitVerification.isSuccess}
+            isLoading={isSubmitting}
             onPress={submitForm}
           />
         </>
@@ -100,6 +102,7 @@ export function VerificationForm({ draftStore, previous, consentedAt }: Applicat
           isFormSubmitted={isSubmitted}
         />
       ))}
+      <DiscardGuard hasInput={isDirty && !isSubmitting} />
     </OnboardingScreen>
   );
 }

@@ -13,7 +13,7 @@ import { formatPhone } from '@/lib/formatters';
 export function TaskFacts({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatDuration } = useFormatters();
-  const { data: offerCount } = useOfferCount(task.id);
+  const { data: offerCount } = useOfferCount(task);
   const isOpen = task.status === 'open';
 
   return (

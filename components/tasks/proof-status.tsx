@@ -6,7 +6,7 @@ import { useIsConnected } from '@/context/network';
 import { useOutboxState } from '@/hooks/use-outbox';
 import type { TaskProgress } from '@/lib/outbox/task-progress';
 
-/** Reports a proof that is not yet answered, or a code that was wrong. */
+/** Reports a proof that awaits a response, or a code that was wrong. */
 export function ProofStatus({
   progress: { unsentProof, remainingAttemptCount },
 }: {

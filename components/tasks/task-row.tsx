@@ -22,9 +22,10 @@ export function TaskRow({ task, href }: { task: Task; href: Href }): ReactNode {
       title={task.pickup.label}
       description={joinDetails(
         t(`taskStatus.${task.status}`),
-        reason && formatReason(reason),
+
         formatDateTime(getLastEventTime(task)),
       )}
+      note={reason && formatReason(reason)}
       accessory={
         <Text variant="label" color={reason === null ? 'text' : 'secondaryText'}>
           {formatRupees(task.payPaise)}

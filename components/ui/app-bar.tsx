@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { goBack } from '@/lib/routes';
-import { APP_BAR_HEIGHT, createThemedStyles, MIN_TOUCH_TARGET, RADIUS, SPACING } from '@/lib/theme';
+import { APP_BAR_HEIGHT, createThemedStyles, MIN_TOUCH_TARGET, SPACING } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { ProgressBar } from './progress-bar';
 import { Text } from './text';
 
 type AppBarProps = { title: string; hasBack?: boolean; accessory?: ReactNode };
@@ -76,15 +77,6 @@ export function StepBar({
   );
 }
 
-export function ProgressBar({ fraction }: { fraction: number }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.track}>
-      <View style={[styles.filledTrack, { width: `${fraction * 100}%` }]} />
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
@@ -100,6 +92,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   side: { width: MIN_TOUCH_TARGET },
   progress: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.cards },
-  track: { borderRadius: RADIUS.full, backgroundColor: colors.border },
-  filledTrack: { height: 8, borderRadius: RADIUS.full, backgroundColor: colors.primary },
 }));

@@ -18,7 +18,6 @@ export interface CodeValues {
 type Props = {
   control: Control<CodeValues>;
   label: string;
-  hint?: string;
   /** Focuses the field and offers the code of an incoming SMS. */
   isSignInCode?: boolean;
   onComplete?(): void;
@@ -31,7 +30,7 @@ function extractDigits(text: string): string {
 }
 
 /** Six boxes over one invisible input, so that paste and SMS autofill work. */
-export function CodeField({ control, label, hint, isSignInCode, onComplete }: Props): ReactNode {
+export function CodeField({ control, label, isSignInCode, onComplete }: Props): ReactNode {
   const boxStyles = useInputBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
   const {
@@ -55,7 +54,7 @@ export function CodeField({ control, label, hint, isSignInCode, onComplete }: Pr
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} error={error}>
       <View style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View

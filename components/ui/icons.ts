@@ -42,7 +42,6 @@ import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
 import { ToolboxIcon } from 'phosphor-react-native/src/icons/Toolbox';
-import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
@@ -79,7 +78,6 @@ export const ICONS = {
   home: HouseIcon,
   idCard: IdentificationCardIcon,
   info: InfoIcon,
-  language: TranslateIcon,
   listen: SpeakerHighIcon,
   location: MapPinIcon,
   lock: LockSimpleIcon,

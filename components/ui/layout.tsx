@@ -10,19 +10,8 @@ type Props = {
   grows?: boolean;
 };
 
-export function Column({
-  children,
-  gap,
-  grows,
-  isCentered,
-}: Props & { isCentered?: boolean }): ReactNode {
-  return (
-    <View
-      style={[{ gap: gap && SPACING[gap] }, grows && styles.grows, isCentered && styles.centered]}
-    >
-      {children}
-    </View>
-  );
+export function Column({ children, gap, grows }: Props): ReactNode {
+  return <View style={[{ gap: gap && SPACING[gap] }, grows && styles.grows]}>{children}</View>;
 }
 
 type RowProps = Props & {
@@ -57,7 +46,6 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   grows: { flex: 1 },
-  centered: { alignItems: 'center' },
   spread: { justifyContent: 'space-between' },
   wraps: { flexWrap: 'wrap', rowGap: SPACING.inline },
 });

@@ -15,12 +15,22 @@ type Props = {
   tone?: Tone;
   title: string;
   description?: string;
+  /** A further line under `description`. */
+  note?: string | null;
   /** Replaces the chevron. */
   accessory?: ReactNode;
   onPress?(): void;
 };
 
-export function MenuRow({ icon, tone, title, description, accessory, onPress }: Props): ReactNode {
+export function MenuRow({
+  icon,
+  tone,
+  title,
+  description,
+  note,
+  accessory,
+  onPress,
+}: Props): ReactNode {
   const content = (
     <>
       <IconTile icon={icon} tone={tone} />
@@ -29,6 +39,7 @@ export function MenuRow({ icon, tone, title, description, accessory, onPress }: 
           {title}
         </Text>
         {!!description && <Caption>{description}</Caption>}
+        {!!note && <Caption color="text">{note}</Caption>}
       </Column>
       {accessory ?? (onPress && <Icon name="chevron" size={16} color="inactive" />)}
     </>

@@ -37,9 +37,10 @@ export function LedgerRow({ entry, href }: { entry: LedgerEntry; href?: Href }):
       title={taskType ? t(`taskTypes.${taskType}`) : t(`ledgerKinds.${kind}`)}
       description={joinDetails(
         entry.state === 'pending' ? t('taskStatus.submitted') : null,
-        reason && formatReason(reason),
+
         formatDateTime(entry.at),
       )}
+      note={reason && formatReason(reason)}
       accessory={
         <Text
           variant="label"

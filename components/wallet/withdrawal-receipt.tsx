@@ -9,9 +9,10 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/context/language';
 import { formatRupees } from '@/domain/money';
-import type { Withdrawal, WithdrawalStatus } from '@/domain/withdrawal';
+import type { Withdrawal } from '@/domain/withdrawal';
 
-type Phase = Exclude<WithdrawalStatus, 'requested'>;
+export const PHASES = ['processing', 'paid', 'failed'] as const;
+export type Phase = (typeof PHASES)[number];
 
 export const PHASE_STYLES: Record<Phase, Pick<Result, 'icon' | 'tone'>> = {
   processing: { icon: 'pending', tone: 'warning' },

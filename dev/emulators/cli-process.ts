@@ -55,7 +55,7 @@ export function spawnCli(args: string[], env: Record<string, string>, logPath: s
     if (!cli.killed) cli.kill('SIGTERM');
   }
 
-  async function stop(): Promise<void> {
+  async function stopCli(): Promise<void> {
     requestShutdown();
     const killTimer = setTimeout(() => cli.kill('SIGKILL'), STOP_TIMEOUT_MS);
     await exited;
@@ -63,7 +63,7 @@ export function spawnCli(args: string[], env: Record<string, string>, logPath: s
   }
 
   async function stopAndExit(signal: NodeJS.Signals): Promise<void> {
-    await stop();
+    await stopCli();
     process.exit(128 + constants.signals[signal]);
   }
 
@@ -74,6 +74,6 @@ export function spawnCli(args: string[], env: Record<string, string>, logPath: s
     exited,
     isRunning: () => cli.exitCode === null && cli.signalCode === null,
     adoptProcess: (pid) => adoptedPids.push(pid),
-    stop,
+    stop: stopCli,
   };
 }

@@ -1,6 +1,7 @@
+import { onRequest } from 'firebase-functions/https';
+
 import { createFunctions } from '@/functions/src/create-functions';
 import { SCHEDULED_JOBS } from '@/functions/src/scheduled-jobs';
-import { onRequest } from 'firebase-functions/https';
 
 import { devServices } from './services';
 

@@ -1,7 +1,3 @@
-import { AppRoot } from '@/app-root';
-import { DeviceMapView } from '@/components/map/device-map-view';
-import { deviceServices } from '@/lib/device';
-import type { Services } from '@/lib/services';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -9,8 +5,13 @@ import { getReactNativePersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { createEmulatorClient } from '../emulator-client';
-import { ANDROID_EMULATOR_HOST, HOST } from '../environment';
+import { AppRoot } from '@/app-root';
+import { DeviceMapView } from '@/components/map/device-map-view';
+import { deviceServices } from '@/lib/device';
+import type { Services } from '@/lib/services';
+
+import { createEmulatorClient } from '../emulators/client-sdk';
+import { ANDROID_EMULATOR_HOST, DEV_EMULATORS, HOST } from '../environment';
 import { createActiveTaskStore } from '../fakes/device/active-task';
 import { createFakeLocation } from '../fakes/device/location';
 import { createFakePush } from '../fakes/device/push';
@@ -22,7 +23,10 @@ function getEmulatorHost(): string {
   return Platform.OS === 'android' && metroHost === HOST ? ANDROID_EMULATOR_HOST : metroHost;
 }
 
-const firebase = createEmulatorClient(getEmulatorHost(), getReactNativePersistence(AsyncStorage));
+const firebase = createEmulatorClient(
+  { ...DEV_EMULATORS, host: getEmulatorHost() },
+  getReactNativePersistence(AsyncStorage),
+);
 
 const services: Services = {
   ...deviceServices,

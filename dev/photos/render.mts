@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 
+import { NEW_APPLICANT } from '../seed/accounts';
+
 import { renderIdBack, renderIdFront } from './id-card';
 import { renderSelfie } from './portrait';
 import { renderShopfront } from './shopfront';
-import { NEW_APPLICANT } from '../seed/accounts';
 
 const images = {
   'id-front.jpg': renderIdFront(NEW_APPLICANT),

@@ -1,12 +1,13 @@
-import { AppRoot } from '@/app-root';
-import { speech } from '@/lib/device/speech';
-import type { Services } from '@/lib/services';
 import { registerRootComponent } from 'expo';
 import { browserSessionPersistence } from 'firebase/auth';
 import type { ReactElement } from 'react';
 
-import { createEmulatorClient } from '../emulator-client';
-import { HOST } from '../environment';
+import { AppRoot } from '@/app-root';
+import { speech } from '@/lib/device/speech';
+import type { Services } from '@/lib/services';
+
+import { createEmulatorClient } from '../emulators/client-sdk';
+import { DEV_EMULATORS } from '../environment';
 import { createActiveTaskStore } from '../fakes/device/active-task';
 import { files, imagePicker, links, network, photos } from '../fakes/device/browser-services';
 import { initializeBrowserSettings } from '../fakes/device/browser-settings';
@@ -19,7 +20,7 @@ import { FAKE_OPERATOR } from '../fakes/operator';
 
 initializeBrowserSettings();
 
-const firebase = createEmulatorClient(HOST, browserSessionPersistence);
+const firebase = createEmulatorClient(DEV_EMULATORS, browserSessionPersistence);
 const activeTaskStore = createActiveTaskStore(firebase);
 
 const services: Services = {

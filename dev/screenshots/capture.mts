@@ -6,13 +6,14 @@ import { LANGUAGES } from '@/domain/languages';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { exitOnStartupError, StartupError } from '../emulators';
-import { PREVIEW_URL } from '../environment';
+import { connectAdminSdk } from '../emulators/admin-sdk';
+import { DEV_EMULATORS, PREVIEW_URL } from '../environment';
+import { startBackend } from '../launcher/backend';
+import { startExpoServer } from '../launcher/expo-server.mts';
+
 import { launchBrowser } from './browser';
 import { FLOWS } from './flows';
 import { OUTPUT_DIRECTORY, runFlow } from './run-flow';
-import { startBackend } from '../launcher/backend';
-import { startExpoServer } from '../launcher/expo-server.mts';
-import { connectAdminSdk } from '../seed/admin';
 
 const BUILD_TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -52,7 +53,7 @@ async function captureFlows(): Promise<boolean> {
     flags.attach ? null : startBackend(),
     buildPreview(browser),
   ]);
-  connectAdminSdk();
+  connectAdminSdk(DEV_EMULATORS);
 
   const flowNames = selectNames([...FLOWS.keys()]);
   let hasPassed = true;

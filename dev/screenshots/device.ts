@@ -1,8 +1,9 @@
 import type { Locator, Page } from 'playwright-core';
 
 import { PREVIEW_URL } from '../environment';
-import { type CaptureOptions, saveScreenshots } from './save-screenshots';
 import type { DeviceSettings } from '../fakes/device/settings';
+
+import { type CaptureOptions, saveScreenshots } from './save-screenshots';
 
 /** The app on one phone, operated by role and label. */
 export class Device {

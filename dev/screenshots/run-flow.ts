@@ -8,11 +8,13 @@ import type { Browser } from 'playwright-core';
 import { type Language, LANGUAGES } from '@/domain/languages';
 import { createI18n } from '@/lib/i18n';
 
+import { clearBackend } from '../emulators/admin-sdk';
+import { DEV_EMULATORS, FAKE_SERVER_URL } from '../environment';
+import type { Actor } from '../seed/actor';
+import { type QueueSeed, seedBaseData } from '../seed/seed-database';
+
 import { openPage } from './browser';
 import { Device } from './device';
-import type { Actor } from '../seed/actor';
-import { clearBackend } from '../seed/admin';
-import { type QueueSeed, seedBaseData } from '../seed/seed-database';
 
 export const OUTPUT_DIRECTORY = path.join('.output', 'screenshots');
 
@@ -68,7 +70,7 @@ export async function runFlow(
   }
 
   await deleteScreenshots(directory, flowName);
-  await clearBackend();
+  await clearBackend(DEV_EMULATORS, FAKE_SERVER_URL);
   try {
     await flow({ t, language, reviewer: await seedBaseData(), openDevice });
   } catch (error) {

@@ -4,10 +4,11 @@ import { REASON_PRESETS, type ReasonCategory } from '@/domain/reasons';
 import { describeDraft } from '@/domain/task-draft';
 
 import { FAKE_SERVER_URL } from '../environment';
-import type { Device } from './device';
-import type { FlowContext } from './run-flow';
 import { getFakeGatewayState } from '../fakes/backend/gateways';
 import type { SeedTask } from '../seed/tasks';
+
+import type { Device } from './device';
+import type { FlowContext } from './run-flow';
 
 export const gatewayState = getFakeGatewayState(FAKE_SERVER_URL);
 

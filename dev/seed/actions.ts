@@ -7,11 +7,12 @@ import { addMilliseconds, MINUTE_MS } from '@/domain/time';
 import type { Settlement } from '@/domain/withdrawal';
 import { getCollection, getRef } from '@/functions/src/firestore';
 
+import { renderShopfront } from '../photos/shopfront';
+
 import type { Actor } from './actor';
 import { SEED_CENTER } from './city';
 import { uploadPhoto } from './create-accounts';
 import type { SeedTask } from './tasks';
-import { renderShopfront } from '../photos/shopfront';
 
 export interface Participants {
   reviewer: Actor;

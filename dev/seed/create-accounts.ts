@@ -4,11 +4,12 @@ import { findOrCreateUser } from '@/functions/src/auth/auth-users';
 import { getRef } from '@/functions/src/firestore';
 import { grantReviewerRole } from '@/scripts/reviewer/reviewer-role';
 
+import { renderIdBack, renderIdFront } from '../photos/id-card';
+import { renderSelfie } from '../photos/portrait';
+
 import type { SeedWorker } from './accounts';
 import { type Actor, createActor } from './actor';
 import { SEED_CITY } from './city';
-import { renderIdBack, renderIdFront } from '../photos/id-card';
-import { renderSelfie } from '../photos/portrait';
 
 export async function createReviewer(phone: string): Promise<Actor> {
   return createActor(await grantReviewerRole(phone), 'reviewer');

@@ -1,6 +1,7 @@
 import isLatLong from 'validator/lib/isLatLong';
 
 import type { Coordinates } from '../geo';
+
 import { normalizeInput } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 

@@ -1,4 +1,5 @@
 import { PAISE_PER_RUPEE } from '../money';
+
 import { normalizeInput } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 

@@ -1,6 +1,7 @@
 import isMobilePhone from 'validator/lib/isMobilePhone';
 
 import { CODE_LENGTH } from '../otp';
+
 import { normalizeIdentifier, normalizeInput } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 

@@ -1,4 +1,5 @@
 import type { ErrorCode } from '../errors';
+
 import { normalizeProse } from './normalize';
 import { acceptValue, type ParseResult, rejectInput } from './parser';
 

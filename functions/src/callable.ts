@@ -1,10 +1,12 @@
+import type { z } from 'zod';
+
 import type { CallableName, RequestOf, ResponseOf } from '@/domain/callables';
 import { AppError } from '@/domain/errors';
-import type { Role } from '@/domain/staff';
-import type { z } from 'zod';
+import { getRole, type Role } from '@/domain/staff';
 
 import { findDocument, getRef } from './firestore';
 import { getClientAddress } from './ip-address';
+import { formatIssues } from './schemas';
 import type { BackendServices } from './services';
 
 export interface PublicContext {
@@ -44,7 +46,7 @@ function getIpAddress({ rawRequest }: Call): string {
 function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {
   const result = schema.safeParse(data);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  const problems = formatIssues(result.error);
   throw new AppError('invalid_request', problems.join('; '));
 }
 
@@ -54,7 +56,7 @@ async function authorizeCaller(
 ): Promise<{ callerId: string; role: Role }> {
   if (!auth) throw new AppError('not_signed_in', 'the request has no valid ID token');
 
-  const role = auth.token.role === 'reviewer' ? 'reviewer' : 'worker';
+  const role = getRole(auth.token);
   if (!roles.includes(role)) {
     throw new AppError(
       'permission_denied',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { pushConfigSchema } from './gateways/http-push-sender';
 import { smsConfigSchema } from './gateways/http-sms-gateway';
+import { formatIssues } from './schemas';
 
 const MIN_HASH_SECRET_LENGTH = 32;
 // A rate limit's window is one document, with one timestamp per event.
@@ -34,6 +35,6 @@ const configSchema = z.object({
 export function parseConfig(settings: z.input<typeof configSchema>): z.output<typeof configSchema> {
   const result = configSchema.safeParse(settings);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  const problems = formatIssues(result.error);
   throw new Error(['invalid configuration (see docs/deployment.md)', ...problems].join('\n'));
 }

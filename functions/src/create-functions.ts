@@ -1,9 +1,10 @@
-import { FUNCTIONS_REGION } from '@/domain/callables';
 import { initializeApp } from 'firebase-admin/app';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall } from 'firebase-functions/https';
 import { type GlobalOptions, setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
+
+import { FUNCTIONS_REGION } from '@/domain/callables';
 
 import { CALLABLE_HANDLERS } from './callable-handlers';
 import { reportCallableError } from './https-error';

@@ -1,6 +1,3 @@
-import { type ClientCollections, decodeDocument } from '@/domain/collections';
-import { AppError } from '@/domain/errors';
-import type { Offer } from '@/domain/matching';
 import {
   type CollectionReference,
   type DocumentData,
@@ -13,6 +10,10 @@ import {
   type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
+
+import { type ClientCollections, decodeDocument } from '@/domain/collections';
+import { AppError } from '@/domain/errors';
+import type { Offer } from '@/domain/matching';
 
 import { hasErrorCode } from './has-error-code';
 import type { ServerCollections } from './server-collections';

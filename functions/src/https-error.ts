@@ -1,7 +1,8 @@
-import { AppError, type ErrorCode } from '@/domain/errors';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
+
+import { AppError, type ErrorCode } from '@/domain/errors';
 
 import { hasErrorCode } from './has-error-code';
 

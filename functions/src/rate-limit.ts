@@ -1,5 +1,6 @@
-import { addMilliseconds } from '@/domain/time';
 import type { Transaction } from 'firebase-admin/firestore';
+
+import { addMilliseconds } from '@/domain/time';
 
 import { findDocument, getRef } from './firestore';
 

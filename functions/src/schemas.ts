@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { LANGUAGES } from '@/domain/languages';
 import { parseOrThrow, type Parser, parseShortText } from '@/domain/parsers';
-import { z } from 'zod';
 
 /** Returns a schema that applies a form's `parser`, so that both report the same error code. */
 export function createParsedSchema<T>(parser: Parser<T>): z.ZodType<T, string> {
@@ -28,3 +29,8 @@ export const reviewDecisionSchema = z.discriminatedUnion('decision', [
   z.object({ decision: z.literal('approve') }),
   z.object({ decision: z.literal('reject'), reason: shortTextSchema }),
 ]);
+
+/** Returns the path and the message of each issue. Neither quotes the input. */
+export function formatIssues(error: z.ZodError): string[] {
+  return error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+}

@@ -1,12 +1,14 @@
 /**
- * Until a listener has heard from the server, Firestore answers from an empty in-memory cache and
- * reports existing documents as missing. These listeners emit nothing before that first answer.
+ * Before the first server snapshot, Firestore emits from an empty in-memory cache and
+ * reports existing documents as missing. These listeners emit nothing before that snapshot.
  */
 import { doc, type Firestore, limit, onSnapshot, type Query, query } from 'firebase/firestore';
+import pTimeout from 'p-timeout';
 
 import type { ClientCollections } from '@/domain/collections';
 
 import type { Unsubscribe } from '../services';
+
 import { getCollection } from './firestore';
 
 export interface Listener<T> {
@@ -105,4 +107,25 @@ export function createFirstItemListener<T>(listQuery: ListQuery<T>): Listener<T 
         onError,
       ),
   };
+}
+
+/** Subscribes until `listener` emits data that `isExpected` accepts, and resolves to that data. */
+export function waitForData<T>(
+  firestore: Firestore,
+  listener: Listener<T>,
+  timeoutMs: number,
+  isExpected: (data: T) => boolean = () => true,
+): Promise<T> {
+  let unsubscribe: Unsubscribe;
+  const expectedData = new Promise<T>((resolve, reject) => {
+    unsubscribe = listener.subscribe(
+      firestore,
+      (data) => isExpected(data) && resolve(data),
+      reject,
+    );
+  });
+  return pTimeout(expectedData, {
+    milliseconds: timeoutMs,
+    message: `listener ${listener.key.join('/')} emitted no expected data in ${timeoutMs} ms`,
+  }).finally(() => unsubscribe());
 }

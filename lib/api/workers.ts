@@ -18,7 +18,7 @@ import { SECOND_MS } from '@/domain/time';
 import type { Worker } from '@/domain/worker';
 
 import { getCollection, waitForWrite } from './firestore';
-import { createDocumentListener } from './listeners';
+import { createDocumentListener, waitForData } from './listeners';
 
 type LocationUpdate = Coordinates & { at: FieldValue };
 
@@ -30,6 +30,7 @@ export type WorkerUpdate = Partial<
   > & { lastLocation: LocationUpdate }
 >;
 
+const SYNC_TIMEOUT_MS = 15 * SECOND_MS;
 const CLOCK_OFFSET_PRECISION_MS = 10 * SECOND_MS;
 
 export function createLocationUpdate(position: Coordinates): LocationUpdate {
@@ -48,17 +49,9 @@ export function updateWorker(
  * Waits for a connection, where `getDocFromServer` would reject. It shares the session's listener
  * on the worker, so it costs no read.
  */
-export function fetchIsOnline(firestore: Firestore, workerId: string): Promise<boolean> {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = createDocumentListener('workers', workerId).subscribe(
-      firestore,
-      (worker) => {
-        unsubscribe();
-        resolve(worker?.online === true);
-      },
-      reject,
-    );
-  });
+export async function fetchIsOnline(firestore: Firestore, workerId: string): Promise<boolean> {
+  const listener = createDocumentListener('workers', workerId);
+  return (await waitForData(firestore, listener, SYNC_TIMEOUT_MS))?.online === true;
 }
 
 /** Stores `position`, and resolves to the server's time of that write minus the phone's time. */

@@ -1,4 +1,4 @@
-import type { Coordinates } from '@/domain/geo';
+import { type Coordinates, RADIANS_PER_DEGREE } from '@/domain/geo';
 
 /** A position in dp from the top left corner of a view, or of the world map at some zoom. */
 export interface Point {
@@ -17,7 +17,6 @@ export interface TileAddress {
 export const TILE_SIZE_DP = 256;
 
 const EQUATOR_METERS = 40_075_017;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function getWorldSizeDp(zoom: number): number {
   return TILE_SIZE_DP * 2 ** zoom;

@@ -2,6 +2,7 @@ import { isTransientError } from '@/domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time';
 
 import { getErrorCode } from '../errors';
+
 import type { ActionOutcome, OutboxAction } from './actions';
 import { dequeueAction, type OutboxStore } from './store';
 import type { Transport } from './transport';
@@ -38,7 +39,8 @@ export function startSender(store: OutboxStore, transport: Transport): Sender {
     // After sign-out, the request may have carried the next user's token. The action stays queued.
     if (isStopped) return;
     await dequeueAction(store, { action, outcome });
-    await transport.releaseAction(action);
+    // The action is delivered even when its file cannot be deleted.
+    await transport.releaseAction(action).catch(() => null);
   }
 
   function continueSending(): void {

@@ -3,6 +3,7 @@ import type { DevicePosition } from '@/domain/geo';
 import { MAX_STEP_COUNT } from '@/domain/task-steps';
 
 import { openPersistedStore, type PersistedStore } from '../storage';
+
 import type { OutboxAction, SentAction } from './actions';
 
 // Covers every action of one task.
@@ -11,7 +12,7 @@ const MAX_SENT_ACTION_COUNT = 2 * MAX_STEP_COUNT;
 export interface OutboxState {
   /** Oldest first. */
   queue: OutboxAction[];
-  /** The latest answered actions. A response can arrive long before the task's next snapshot. */
+  /** The latest acknowledged actions. A response can arrive long before the task's next snapshot. */
   sentActions: SentAction[];
   /** The latest refusal, until the worker dismisses it or acts again. */
   refusal: ErrorCode | null;

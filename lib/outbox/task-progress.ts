@@ -8,13 +8,13 @@ import type { OutboxState } from './store';
 export interface TaskProgress {
   task: Task;
   unsentStepIndexes: number[];
-  /** The kind of proof that is saved on the phone and not yet answered. */
+  /** The kind of proof that is saved on the phone and awaits a response. */
   unsentProof: ProofType | null;
   /** Null until a code has been wrong. */
   remainingAttemptCount: number | null;
 }
 
-/** Returns the actions that the server has stored or has yet to answer, oldest first. */
+/** Returns the actions that are stored or await a response, oldest first. */
 function getEffectiveActions({ queue, sentActions }: OutboxState): OutboxAction[] {
   const storedActions = sentActions.filter(({ outcome }) => outcome.status === 'stored');
   return [...storedActions.map(({ action }) => action), ...queue];

@@ -5,6 +5,7 @@ import type { Evidence } from '@/domain/proof';
 
 import { callFunction } from '../api/callables';
 import type { FileService } from '../services';
+
 import { type ActionOutcome, getPhotoFileName, type OutboxAction } from './actions';
 
 export interface Transport {

@@ -28,6 +28,8 @@ export const staffTexts = {
     reply: 'Your reply',
     closeTicket: 'Reply and close',
     ticketClosed: 'Ticket closed',
+    mayHoldGoods:
+      'The worker may have the customer’s item. If the task is cancelled, call them to arrange its return.',
   },
   queues: {
     profiles: {
@@ -100,6 +102,7 @@ export const staffTexts = {
     failedConfirmation: 'Failure recorded',
     ownEarlierLock:
       'You locked this on {{time}} and may have paid it. Check the bank statement before you pay.',
+    unknownHolder: 'Another reviewer',
   },
   adjust: {
     title: 'Adjust balance',

@@ -150,7 +150,7 @@ export const tasksTexts = {
     unfinishedPhotoHint: 'Show the closed shop, the door or the place.',
   },
   outbox: {
-    unsent: 'Saved on this phone, waiting to be sent: {{actionCount}}',
+    unsent: 'Updates waiting to be sent: {{actionCount}}',
     notSent: 'Not sent yet',
     refused: 'An update was not accepted',
   },
@@ -178,5 +178,6 @@ export const tasksTexts = {
     empty: 'Tasks that you take will appear here.',
     flagged: 'Why it needs a check',
     leftTask: 'You left this task, so its details are no longer shown.',
+    mayHoldGoods: 'If you have the customer’s item, keep it safe and contact Support.',
   },
 };

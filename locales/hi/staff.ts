@@ -30,6 +30,7 @@ export const staffTexts: typeof english = {
     reply: 'आपका जवाब',
     closeTicket: 'जवाब देकर बंद करें',
     ticketClosed: 'टिकट बंद हो गया',
+    mayHoldGoods: 'ग्राहक का सामान वर्कर के पास हो सकता है। काम कैंसल होने पर उसे लौटाने के लिए कॉल करें।',
   },
   queues: {
     profiles: {
@@ -100,6 +101,7 @@ export const staffTexts: typeof english = {
     paidConfirmation: 'पेमेंट दर्ज हो गया',
     failedConfirmation: 'फ़ेल पेमेंट दर्ज हो गया',
     ownEarlierLock: 'आपने इसे {{time}} पर लॉक किया था, शायद पैसे जा चुके हों। भेजने से पहले बैंक स्टेटमेंट देख लें।',
+    unknownHolder: 'दूसरे रिव्यूअर',
   },
   adjust: {
     title: 'अलग से पैसे दें',

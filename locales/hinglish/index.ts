@@ -1,4 +1,5 @@
 import type { en } from '../en';
+
 import { accountTexts } from './account';
 import { commonTexts } from './common';
 import { errorsTexts } from './errors';

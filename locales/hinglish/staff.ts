@@ -30,6 +30,8 @@ export const staffTexts: typeof english = {
     reply: 'Aapka jawab',
     closeTicket: 'Jawab dekar band karein',
     ticketClosed: 'Ticket band ho gaya',
+    mayHoldGoods:
+      'Customer ka saaman worker ke paas ho sakta hai. Task cancel hone par use lautane ke liye call karein.',
   },
   queues: {
     profiles: {
@@ -102,6 +104,7 @@ export const staffTexts: typeof english = {
     failedConfirmation: 'Fail payment darj ho gaya',
     ownEarlierLock:
       'Aapne ise {{time}} par lock kiya tha, shayad paise ja chuke hon. Bhejne se pehle bank statement dekh lein.',
+    unknownHolder: 'Doosre reviewer',
   },
   adjust: {
     title: 'Extra paise dein',

@@ -182,5 +182,7 @@ export const tasksTexts: typeof english = {
     empty: 'Aap jo task lenge, woh yahan dikhenge.',
     flagged: 'Review ki wajah',
     leftTask: 'Aapne yeh task chhod diya tha, isliye iski details ab nahi dikhti.',
+    mayHoldGoods:
+      'Customer ka saaman aapke paas ho to sambhalkar rakhein aur Support se baat karein.',
   },
 };

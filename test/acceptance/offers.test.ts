@@ -17,7 +17,7 @@ import {
   getTexts,
   holdNextRequest,
   leaveTask,
-  press,
+  pressControl,
   setDeviceSettings,
   setUpApp,
   startApp,
@@ -43,10 +43,10 @@ test('of two workers who accept one task, the slower one sees "Task no longer av
   const task = await createTask();
   const fasterWorker = await createOnlineWorker();
   await startApp({ user: await createOnlineWorker() });
-  await press('₹150');
+  await pressControl('₹150');
   const request = holdNextRequest('acceptTask');
 
-  await press('Accept');
+  await pressControl('Accept');
   const response = await fasterWorker.api.acceptTask({ taskId: task.id });
   request.release();
 
@@ -63,7 +63,7 @@ test('an accepted task that is skipped as unsafe reopens for others, with no eff
   await createTask({ type: 'queue', payPaise: 20_000 });
   await startApp({ user: worker });
 
-  await press('Continue task');
+  await pressControl('Continue task');
   await leaveTask('Feels unsafe');
   await waitUntil(async () => (await readById('tasks', task.id)).status === 'open');
   await waitForTriggers();
@@ -81,7 +81,7 @@ test('with location denied, the toggle is disabled and a button opens the settin
   setDeviceSettings({ locationPermission: 'denied' });
   await startApp({ user: await createApprovedWorker() });
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(await findRole('switch', 'Online')).toBeDisabled();
   expect(device.openedSettings).toEqual(['app']);

@@ -13,7 +13,7 @@ import {
   findText,
   getTexts,
   pickDate,
-  press,
+  pressControl,
   restartApp,
   setUpApp,
   signIn,
@@ -25,7 +25,7 @@ import {
 setUpApp();
 
 async function addIdPhoto(label: string) {
-  await press(`${label}: Camera`);
+  await pressControl(`${label}: Camera`);
   await takePhoto();
 }
 
@@ -36,7 +36,7 @@ function waitForUploads(uploadCount: number) {
 test('Hindi, chosen on Sign-in, applies to every text and is still in effect after a restart', async () => {
   await startApp();
 
-  await press('हिं', 'radio');
+  await pressControl('हिं', 'radio');
   await findRole('button', 'कोड भेजें');
   const textsBeforeRestart = getTexts();
   await restartApp();
@@ -56,22 +56,22 @@ test('a new phone number that submits its verification is pending and cannot go 
   await signIn('9876543210');
   await enterText('Full name', 'Meena Devi');
   await pickDate('Date of birth', '1995-04-12');
-  await press('Delhi NCR', 'radio');
-  await press('Delivery', 'checkbox');
-  await press('Bicycle', 'radio');
-  await press('Continue');
-  await press('I agree');
+  await pressControl('Delhi NCR', 'radio');
+  await pressControl('Delivery', 'checkbox');
+  await pressControl('Bicycle', 'radio');
+  await pressControl('Continue');
+  await pressControl('I agree');
   await enterText('UPI ID', 'meena@okbank');
-  await press('Continue');
+  await pressControl('Continue');
   await enterText('Aadhaar number', '2341 2341 2346');
   await addIdPhoto('ID front');
   await addIdPhoto('ID back');
   await addIdPhoto('Selfie');
   await waitForUploads(3);
-  await press('Submit for review');
+  await pressControl('Submit for review');
 
   expect(await findRole('heading', 'Review pending')).toBeOnTheScreen();
-  await press('Go to Home');
+  await pressControl('Go to Home');
   expect(await findRole('switch', 'Online')).toBeDisabled();
   expect(await readCollection('workers')).toMatchObject([
     { phone: '9876543210', name: 'Meena Devi', status: 'pending_review', online: false },
@@ -82,26 +82,26 @@ test('a worker rejected with "ID blurry" sees the reason, resubmits and is pendi
   const worker = await createPendingWorker();
   await startApp({ user: await createReviewer() });
 
-  await press('Review queue');
-  await press('Ravi Kumar');
-  await press('Reject');
-  await press('ID blurry', 'radio');
-  await press('Reject profile');
+  await pressControl('Review queue');
+  await pressControl('Ravi Kumar');
+  await pressControl('Reject');
+  await pressControl('ID blurry', 'radio');
+  await pressControl('Reject profile');
   await findText('No profiles are waiting.');
   await switchDevice();
   await startApp({ user: worker });
 
   expect(await findText('Reason: ID blurry')).toBeOnTheScreen();
 
-  await press('View status');
-  await press('Edit and resubmit');
-  await press('Continue');
+  await pressControl('View status');
+  await pressControl('Edit and resubmit');
+  await pressControl('Continue');
   await findText('Step 2 of 3');
-  await press('Continue');
-  await press('ID front: Retake');
+  await pressControl('Continue');
+  await pressControl('ID front: Retake');
   await takePhoto();
   await waitForUploads(1);
-  await press('Submit for review');
+  await pressControl('Submit for review');
 
   expect(await findRole('heading', 'Review pending')).toBeOnTheScreen();
   expect(await readById('workers', worker.id)).toMatchObject({

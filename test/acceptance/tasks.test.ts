@@ -18,7 +18,7 @@ import {
   findRole,
   findText,
   moveDevice,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setUpApp,
@@ -36,7 +36,7 @@ test('three wrong codes submit the task, which appears in the staff proof review
   const worker = await createOnlineWorker();
   const task = await createTaskAwaitingProof(worker, { proofType: 'code' });
   await startApp({ user: worker });
-  await press('Continue task');
+  await pressControl('Continue task');
 
   await enterProofCode('111111');
   await findText('Wrong code. Tries left: 2');
@@ -46,7 +46,7 @@ test('three wrong codes submit the task, which appears in the staff proof review
   await findText('Sent for review');
   await switchDevice();
   await startApp({ user: await createReviewer() });
-  await press('Proof review');
+  await pressControl('Proof review');
 
   expect(await findRole('button', 'Sharma Store, Paharganj')).toBeOnTheScreen();
   expect(await readById('tasks', task.id)).toMatchObject({ status: 'submitted' });
@@ -57,10 +57,10 @@ test('a photo at the location completes the task, and the balance rises by its p
   await addBalance(worker, 4_000);
   const task = await createActiveTask(worker, { type: 'photo', payPaise: 15_000 });
   await startApp({ user: worker });
-  await press('Continue task');
+  await pressControl('Continue task');
 
   moveDevice(task.pickup);
-  await press('Arrived');
+  await pressControl('Arrived');
   await takeProofPhoto();
 
   expect(await findText('You earned ₹150')).toBeOnTheScreen();
@@ -74,14 +74,14 @@ test('steps that are ticked in airplane mode sync with their original times', as
   const worker = await createOnlineWorker();
   const task = await createActiveTask(worker);
   await startApp({ user: worker });
-  await press('Continue task');
+  await pressControl('Continue task');
   await setAirplaneMode(true);
   const startMs = Date.now();
 
-  await press('Arrived');
+  await pressControl('Arrived');
   await findText('Step 2 of 5');
   shiftClock(10 * MINUTE_MS);
-  await press('Done');
+  await pressControl('Done');
   await findText('Step 3 of 5');
   shiftClock(10 * MINUTE_MS);
   await setAirplaneMode(false);
@@ -98,15 +98,15 @@ test('a task that is finished offline is paid exactly once after a restart and a
   const worker = await createOnlineWorker();
   const task = await createTask({ payPaise: 15_000 });
   await startApp({ user: worker });
-  await press('₹150');
-  await press('Accept');
+  await pressControl('₹150');
+  await pressControl('Accept');
   await findRole('heading', 'Active task');
 
   await setAirplaneMode(true);
   await completeDeliverySteps();
   moveDevice(getTaskPoint(task, 'drop'));
   await takeProofPhoto();
-  await findText('Saved on this phone, waiting to be sent: 5');
+  await findText('Updates waiting to be sent: 5');
   await restartApp();
   await findText('Your photo is saved. Open the app with internet to send it.');
   await setAirplaneMode(false);

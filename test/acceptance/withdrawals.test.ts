@@ -14,7 +14,7 @@ import {
   enterText,
   findRole,
   findText,
-  press,
+  pressControl,
   readSmsCode,
   setUpApp,
   signIn,
@@ -26,25 +26,25 @@ import {
 setUpApp();
 
 async function enterWithdrawal(amount: string) {
-  await press('Wallet', 'tab');
-  await press('Withdraw');
+  await pressControl('Wallet', 'tab');
+  await pressControl('Withdraw');
   await enterText('Amount', amount);
-  await press('Continue');
+  await pressControl('Continue');
 }
 
 async function postCodeTask(recipientPhone: string) {
-  await press('New task');
+  await pressControl('New task');
   await enterText('Pickup address', 'Sharma Store, Paharganj');
   await enterText('Pickup coordinates', '28.6448, 77.2167');
   await enterText('Drop address', 'Sadar Bazaar, Gate 2');
   await enterText('Drop coordinates', '28.6580, 77.2120');
-  await press('Continue');
+  await pressControl('Continue');
   await enterText('Pay', '180');
   await enterText('Estimated minutes', '25');
-  await press('Code proof', 'radio');
+  await pressControl('Code proof', 'radio');
   await enterText('Recipient’s mobile (optional)', recipientPhone);
-  await press('Continue');
-  await press('Post task');
+  await pressControl('Continue');
+  await pressControl('Post task');
   await findRole('heading', 'Task posted');
 }
 
@@ -66,12 +66,12 @@ test('a withdrawal that the provider fails shows the reason, and the balance is 
   await startApp({ user: worker });
 
   await enterWithdrawal('500');
-  await press('Confirm');
+  await pressControl('Confirm');
 
   expect(await findRole('heading', 'Withdrawal failed')).toBeOnTheScreen();
   expect(screen.getByText('Account closed')).toBeOnTheScreen();
-  await press('Back to wallet');
-  await press('Home', 'tab');
+  await pressControl('Back to wallet');
+  await pressControl('Home', 'tab');
   await waitForScreen(() =>
     expect(screen.getByRole('button', { name: 'Balance' })).toHaveTextContent('Balance₹500'),
   );
@@ -88,14 +88,14 @@ test('a posted task is accepted, proved and withdrawn by a worker who signs in, 
   await startApp();
 
   await signIn(worker.phone);
-  await press('Online', 'switch');
-  await press('₹180');
-  await press('Accept');
+  await pressControl('Online', 'switch');
+  await pressControl('₹180');
+  await pressControl('Accept');
   await completeDeliverySteps();
   await enterProofCode(await readSmsCode('9876543210'));
   await findText('You earned ₹180');
   await enterWithdrawal('180');
-  await press('Confirm');
+  await pressControl('Confirm');
 
   expect(await findRole('heading', '₹180 paid')).toBeOnTheScreen();
   expect(await readCollection('withdrawals')).toMatchObject([

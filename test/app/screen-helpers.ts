@@ -4,7 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import { addBalance, payoutGateway, type TestUser, waitForTriggers } from '@/test/support';
-import { enterText, findText, getTexts, press, waitForScreen } from '@/test/support/app';
+import { enterText, findText, getTexts, pressControl, waitForScreen } from '@/test/support/app';
 
 export const NETWORK_ERROR_TEXT = 'Could not connect. Check your internet and try again.';
 
@@ -41,14 +41,14 @@ export function findErrorTexts(errorCount = 1) {
 }
 
 export async function enterBankDetails() {
-  await press('Bank account', 'radio');
+  await pressControl('Bank account', 'radio');
   await enterText('Account number', '0012 3456 7890');
   await enterText('Account number again', '००१२३४५६७८९०');
   await enterText('IFSC', 'sbino001234');
   await enterText('Account holder', 'Ravi Kumar');
 }
 
-/** Credits `worker` and withdraws the amount. Resolves to the ID once the gateway has answered. */
+/** Credits `worker` and withdraws the amount. Resolves to the ID once the gateway has responded. */
 export async function createWithdrawal(
   worker: TestUser,
   amountPaise: number,

@@ -23,7 +23,7 @@ test.each(['granted', 'denied', 'undetermined'])('getPermission returns %s', asy
   expect(await camera.getPermission()).toBe(status);
 });
 
-test('requestPermission returns the answer to the prompt', async () => {
+test('requestPermission returns the permission status', async () => {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
   expect(await camera.requestPermission()).toBe('denied');

@@ -12,7 +12,7 @@ test.each(['granted', 'denied', 'undetermined'])('getPermission returns %s', asy
   expect(await location.getPermission()).toBe(status);
 });
 
-test('requestPermission returns the answer to the foreground prompt', async () => {
+test('requestPermission returns the foreground permission status', async () => {
   jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ status: 'denied' });
 
   expect(await location.requestPermission()).toBe('denied');

@@ -7,8 +7,9 @@ import { Platform } from 'react-native';
 
 import { DeviceMapView } from '@/components/map/device-map-view';
 
-import { renderMap } from './render-map';
 import { contentsByUri, resetFileSystem } from '../device/fake-file-system';
+
+import { renderMap } from './render-map';
 
 jest.mock('@/assets/map/archive.tiles', () => 1);
 jest.mock('expo-asset', () => ({

@@ -2,13 +2,13 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { connectAuthEmulator, inMemoryPersistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator, httpsCallable } from 'firebase/functions';
+import { inMemoryPersistence } from 'firebase/auth';
+import { httpsCallable } from 'firebase/functions';
 
 import { LOOPBACK_HOST as host, startEmulators } from '@/dev/emulators';
+import { createEmulatorClient } from '@/dev/emulators/client-sdk';
+import { createEmulatorTarget } from '@/dev/emulators/target';
 import firebaseConfig from '@/firebase.json';
-import { createFirebaseClient } from '@/lib/firebase';
 import { createGatewayConfig } from '@/test/gateways/example-config';
 
 const PROJECT_ID = 'demo-paaskaam-production';
@@ -51,13 +51,11 @@ export async function startProductionBackend(providerOrigin) {
 }
 
 export function createProductionClient() {
-  const options = { projectId: PROJECT_ID, apiKey: 'test-api-key' };
-  const client = createFirebaseClient(options, inMemoryPersistence, randomUUID());
-  connectAuthEmulator(client.auth, `http://${host}:${EMULATORS.auth.port}`, {
-    disableWarnings: true,
-  });
-  connectFirestoreEmulator(client.firestore, host, EMULATORS.firestore.port);
-  connectFunctionsEmulator(client.functions, host, EMULATORS.functions.port);
+  const client = createEmulatorClient(
+    createEmulatorTarget(PROJECT_ID, EMULATORS),
+    inMemoryPersistence,
+    randomUUID(),
+  );
   return {
     ...client,
     callFunction: async (name, request) =>

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp, type FirebaseApp } from 'firebase/app';
-import { connectAuthEmulator, inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator, type Functions, httpsCallable } from 'firebase/functions';
+import { inMemoryPersistence, signInWithCustomToken } from 'firebase/auth';
+import { type Functions, httpsCallable } from 'firebase/functions';
 import { getAuth } from 'firebase-admin/auth';
 
+import { createEmulatorClient } from '@/dev/emulators/client-sdk';
 import type { CallableName, RequestOf, ResponseOf } from '@/domain/callables';
 import type { ErrorCode } from '@/domain/errors';
-import { createFirebaseClient } from '@/lib/firebase';
 import type { FirebaseClient } from '@/lib/services';
 
-import { AUTH_HOST, EMULATOR_HOST, PORTS, PROJECT_ID } from './environment';
+import { TEST_EMULATORS } from './environment';
 
 export type Api = {
   [Name in CallableName]: (request: RequestOf<Name>) => Promise<ResponseOf<Name>>;
@@ -32,11 +31,7 @@ function createApi(functions: Functions) {
 
 /** Returns a signed-out client SDK instance. */
 export function createClient(): TestClient {
-  const options = { projectId: PROJECT_ID, apiKey: 'test-api-key' };
-  const client = createFirebaseClient(options, inMemoryPersistence, randomUUID());
-  connectAuthEmulator(client.auth, `http://${AUTH_HOST}`, { disableWarnings: true });
-  connectFirestoreEmulator(client.firestore, EMULATOR_HOST, PORTS.firestore);
-  connectFunctionsEmulator(client.functions, EMULATOR_HOST, PORTS.functions);
+  const client = createEmulatorClient(TEST_EMULATORS, inMemoryPersistence, randomUUID());
   openApps.push(client.auth.app);
   return { ...client, api: createApi(client.functions) };
 }

@@ -1,15 +1,10 @@
+import { createEmulatorTarget } from '@/dev/emulators/target';
 import firebaseConfig from '@/firebase.test.json';
 
-const { auth, firestore, functions } = firebaseConfig.emulators;
-
 export const PROJECT_ID = 'demo-paaskaam-test';
-export const EMULATOR_HOST = firestore.host;
-export const PORTS = {
-  auth: auth.port,
-  firestore: firestore.port,
-  functions: functions.port,
-  fakeServer: 19700,
-};
+export const TEST_EMULATORS = createEmulatorTarget(PROJECT_ID, firebaseConfig.emulators);
+export const EMULATOR_HOST = TEST_EMULATORS.host;
+export const PORTS = { ...TEST_EMULATORS.ports, fakeServer: 19700 };
 
 export const AUTH_HOST = `${EMULATOR_HOST}:${PORTS.auth}`;
 export const FIRESTORE_HOST = `${EMULATOR_HOST}:${PORTS.firestore}`;

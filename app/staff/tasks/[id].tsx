@@ -12,10 +12,11 @@ import { TaskHeadline } from '@/components/tasks/task-headline';
 import { TaskPoints } from '@/components/tasks/task-points';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { QueryScreen } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
-import { isTaskCancellable } from '@/domain/task';
+import { isTaskCancellable, mayHoldGoods } from '@/domain/task';
 import { combineQueries, requireData } from '@/hooks/query-state';
 import { useCallable } from '@/hooks/use-callable';
 import { useDocument } from '@/hooks/use-listener';
@@ -57,6 +58,9 @@ export default function StaffTaskScreen(): ReactNode {
         >
           <Column gap="cards">
             <TaskHeadline task={task} isLarge />
+            {mayHoldGoods(task) && task.submittedAt === null && (
+              <Notice tone="warning" text={t('staff.mayHoldGoods')} />
+            )}
             <TaskFacts task={task} />
             <TaskPoints task={task} />
           </Column>

@@ -7,7 +7,7 @@ import { WorkerItemRow } from '@/components/staff/worker-item-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { ScreenFrame } from '@/components/ui/screen';
 import { Tag } from '@/components/ui/tag';
-import { PHASE_STYLES } from '@/components/wallet/withdrawal-receipt';
+import { type Phase, PHASE_STYLES, PHASES } from '@/components/wallet/withdrawal-receipt';
 import { useFormatters } from '@/context/language';
 import { formatRupees } from '@/domain/money';
 import { usePagedList } from '@/hooks/use-paged-list';
@@ -16,9 +16,6 @@ import { queryQueue } from '@/lib/api/queues';
 import { querySettledWithdrawals } from '@/lib/api/wallet';
 import { joinDetails } from '@/lib/formatters';
 import { getStaffRoute } from '@/lib/routes';
-
-const PHASES = ['processing', 'paid', 'failed'] as const;
-type Phase = (typeof PHASES)[number];
 
 function WithdrawalList({ phase }: { phase: Phase }): ReactNode {
   const { t } = useTranslation();

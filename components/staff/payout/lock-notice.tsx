@@ -17,6 +17,10 @@ export function LockNotice({ withdrawal, holdsLock, result }: Props): ReactNode 
   const { lock, unlockHistory } = withdrawal;
   if (!isWithdrawalOpen(withdrawal)) return null;
 
+  function formatHolder(phone: string | null): string {
+    return phone === null ? t('transfer.unknownHolder') : formatPhone(phone);
+  }
+
   if (lock !== null && holdsLock && heldLockOnMount) {
     return (
       <Notice
@@ -30,7 +34,7 @@ export function LockNotice({ withdrawal, holdsLock, result }: Props): ReactNode 
       <Notice
         tone="warning"
         icon="lock"
-        text={t('transfer.heldBy', { phone: formatPhone(result.holderPhone) })}
+        text={t('transfer.heldBy', { phone: formatHolder(result.holderPhone) })}
       />
     );
   }
@@ -40,7 +44,7 @@ export function LockNotice({ withdrawal, holdsLock, result }: Props): ReactNode 
   return (
     <Notice
       tone="warning"
-      text={t('transfer.previousLock', { phone: formatPhone(result.holderPhone), reason })}
+      text={t('transfer.previousLock', { phone: formatHolder(result.holderPhone), reason })}
     />
   );
 }

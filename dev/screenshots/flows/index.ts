@@ -1,4 +1,5 @@
 import type { Flow } from '../run-flow';
+
 import { captureAccount } from './account';
 import { captureEndToEnd } from './end-to-end';
 import { captureOnboarding } from './onboarding';

@@ -17,6 +17,7 @@ import {
   submitReason,
   takePhoto,
 } from '../steps';
+
 import { captureSignIn } from './sign-in';
 
 async function fillProfile(worker: Device, { t, language }: FlowContext): Promise<void> {

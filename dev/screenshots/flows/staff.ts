@@ -12,6 +12,7 @@ import { OPEN_TASKS } from '@/dev/seed/tasks';
 import type { Device } from '../device';
 import type { FlowContext } from '../run-flow';
 import { goBack, openSignedInDevice, submitReason } from '../steps';
+
 import { captureQueues } from './staff-queues';
 
 async function captureWorkerSearch(staff: Device, t: TFunction): Promise<void> {

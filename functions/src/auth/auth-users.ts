@@ -1,5 +1,6 @@
-import { addCountryCode } from '@/domain/parsers';
 import { getAuth, type UserRecord } from 'firebase-admin/auth';
+
+import { addCountryCode } from '@/domain/parsers';
 
 export async function findUserById(uid: string): Promise<UserRecord | null> {
   const { users } = await getAuth().getUsers([{ uid }]);

@@ -1,6 +1,7 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
 import { MAX_OTPS_PER_PHONE_PER_HOUR } from '@/domain/otp';
 import { HOUR_MS } from '@/domain/time';
-import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { getRef } from '../firestore';
 import { computeKeyedHash } from '../hashing';

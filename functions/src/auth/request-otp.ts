@@ -1,17 +1,19 @@
 import { randomInt } from 'node:crypto';
 
+import { FieldValue } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { CODE_LENGTH, OTP_LIFETIME_MS, OTP_RESEND_INTERVAL_MS } from '@/domain/otp';
 import { parsePhone } from '@/domain/parsers';
 import { addMilliseconds } from '@/domain/time';
-import { FieldValue } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
-import { z } from 'zod';
 
 import { definePublicCallable, type PublicContext } from '../callable';
 import { findDocument, getRef, runTransaction } from '../firestore';
 import { readRateLimit } from '../rate-limit';
 import { createParsedSchema, languageSchema } from '../schemas';
+
 import { getChallengeRef, getIpOtpLimit, getPhoneOtpLimit, hashOtp } from './otp-documents';
 
 async function storeChallenge(

@@ -1,14 +1,16 @@
+import { getAuth } from 'firebase-admin/auth';
+import { z } from 'zod';
+
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { MAX_OTP_ATTEMPTS } from '@/domain/otp';
 import { parseOtp, parsePhone } from '@/domain/parsers';
 import { createEmptyWallet } from '@/domain/wallet';
 import { createDraftWorker, type Worker } from '@/domain/worker';
-import { getAuth } from 'firebase-admin/auth';
-import { z } from 'zod';
 
 import { definePublicCallable, type PublicContext } from '../callable';
 import { findDocument, getRef, runTransaction } from '../firestore';
 import { createParsedSchema, languageSchema } from '../schemas';
+
 import { findOrCreateUser } from './auth-users';
 import { getChallengeRef, hashOtp } from './otp-documents';
 

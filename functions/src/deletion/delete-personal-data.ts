@@ -1,5 +1,6 @@
-import { isReasonPreset } from '@/domain/reasons';
 import { getAuth } from 'firebase-admin/auth';
+
+import { isReasonPreset } from '@/domain/reasons';
 
 import { findUserById } from '../auth/auth-users';
 import { getChallengeRef, getPhoneOtpLimit } from '../auth/otp-documents';

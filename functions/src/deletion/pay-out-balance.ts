@@ -1,5 +1,5 @@
-import { getIndiaDate } from '@/domain/time';
-import { getMaxWithdrawalPaise } from '@/domain/withdrawal';
+import { addMilliseconds, DAY_MS, getIndiaDate } from '@/domain/time';
+import { getMaxWithdrawalPaise, type Withdrawal } from '@/domain/withdrawal';
 
 import {
   findDocument,
@@ -12,23 +12,36 @@ import {
 import { deriveDocumentId } from '../hashing';
 import { openWithdrawal } from '../wallet/ledger';
 
-/** Withdraws the balance to the latest payout method, with no minimum amount. */
+// An open withdrawal locks the payout method, so the worker needs this interval to correct it.
+const RETRY_DELAY_MS = DAY_MS;
+
+function hasFailedRecently({ settlementHistory }: Withdrawal, now: Date): boolean {
+  return settlementHistory.some(
+    ({ status, at }) => status === 'failed' && now < addMilliseconds(at, RETRY_DELAY_MS),
+  );
+}
+
+/** Withdraws the balance to the latest payout method, with no minimum, at most once per date. */
 export async function payOutBalance(workerId: string, now: Date): Promise<void> {
-  // One ID per date: a method that keeps failing is tried once a day, not on every run.
   const id = deriveDocumentId(workerId, `deletion:${getIndiaDate(now)}`);
   const latestMethodQuery = queryByWorker('payoutMethods', workerId)
     .orderBy('createdAt', 'desc')
     .limit(1);
+  const failuresQuery = queryByWorker('withdrawals', workerId).where('status', '==', 'failed');
 
   await runTransaction(async (transaction) => {
-    const [wallet, [method], earlierWithdrawal] = await Promise.all([
+    const [wallet, [method], earlierWithdrawal, failures] = await Promise.all([
       readDocument(getRef('wallets', workerId), transaction),
       readDocuments(latestMethodQuery, transaction),
       findDocument(getRef('withdrawals', id), transaction),
+      readDocuments(failuresQuery, transaction),
     ]);
     const amountPaise = getMaxWithdrawalPaise(wallet);
-    if (amountPaise === 0 || wallet.openWithdrawalId !== null || !method || earlierWithdrawal)
-      return;
+    if (amountPaise === 0 || wallet.openWithdrawalId !== null) return;
+    if (!method || earlierWithdrawal) return;
+
+    const methodFailures = failures.filter(({ methodId }) => methodId === method.id);
+    if (methodFailures.some((failure) => hasFailedRecently(failure, now))) return;
     openWithdrawal(transaction, wallet, { id, amountPaise, methodId: method.id, createdAt: now });
   });
 }

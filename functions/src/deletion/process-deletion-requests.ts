@@ -13,9 +13,10 @@ import { deleteUploads } from '../media/uploads';
 import { processEachDocument } from '../process-each-document';
 import type { DeletionRequest } from '../server-collections';
 import type { BackendServices } from '../services';
+import { ensureUnpaidBalanceTicket } from '../support/server-tickets';
+
 import { deletePersonalData } from './delete-personal-data';
 import { payOutBalance } from './pay-out-balance';
-import { ensureUnpaidBalanceTicket } from '../support/server-tickets';
 
 // Day 30 starts 29 days after the request.
 const DEACTIVATION_DEADLINE_MS = 29 * DAY_MS;

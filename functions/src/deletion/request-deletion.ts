@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import type { RequestOf } from '@/domain/callables';
 import { AppError } from '@/domain/errors';
-import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
 import { getRef, readDocument, runTransaction } from '../firestore';

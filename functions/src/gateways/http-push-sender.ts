@@ -1,7 +1,9 @@
-import { PUSH_CHANNEL_ID } from '@/domain/push';
 import { z } from 'zod';
 
+import { PUSH_CHANNEL_ID } from '@/domain/push';
+
 import type { PushSender } from '../services';
+
 import { findUnknownPlaceholders, requestTemplateSchema } from './request-template';
 import { sendRequest } from './send-request';
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { SmsGateway } from '../services';
+
 import { fillPlaceholders, findPlaceholders } from './placeholders';
 import { findUnknownPlaceholders, requestTemplateSchema } from './request-template';
 import { sendRequest } from './send-request';

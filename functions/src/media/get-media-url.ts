@@ -1,8 +1,10 @@
-import { AppError } from '@/domain/errors';
 import { z } from 'zod';
+
+import { AppError } from '@/domain/errors';
 
 import { defineCallable } from '../callable';
 import { idSchema } from '../schemas';
+
 import { assertKeyOwner } from './uploads';
 
 export const getMediaUrl = defineCallable({

@@ -1,14 +1,16 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { MAX_PHOTO_BYTES, MAX_UPLOADS_PER_DAY } from '@/domain/media';
 import { isVerified } from '@/domain/worker';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
 import { findDocument, getRef, readDocument, runTransaction } from '../firestore';
 import { hasErrorCode } from '../has-error-code';
 import { readRateLimit } from '../rate-limit';
 import type { MediaStore } from '../services';
+
 import { deriveMediaKey, getUploadLimit } from './uploads';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);

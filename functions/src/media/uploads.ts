@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import { MAX_UPLOADS_PER_DAY } from '@/domain/media';
 import { DAY_MS } from '@/domain/time';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { findDocument, getRef, queryByWorker } from '../firestore';
 import { computeSha256 } from '../hashing';

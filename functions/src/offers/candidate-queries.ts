@@ -1,8 +1,9 @@
+import type { Query } from 'firebase-admin/firestore';
+
 import { type Coordinates, getBoundingBox } from '@/domain/geo';
 import { MATCH_RADIUS_KM } from '@/domain/matching';
 import type { Task } from '@/domain/task';
 import type { Worker } from '@/domain/worker';
-import type { Query } from 'firebase-admin/firestore';
 
 import { getCollection } from '../firestore';
 

@@ -1,5 +1,6 @@
-import { decodeDocument } from '@/domain/collections';
 import type { Change, DocumentSnapshot, FirestoreEvent } from 'firebase-functions/firestore';
+
+import { decodeDocument } from '@/domain/collections';
 
 /** Events arrive late, twice and out of order: a change only decides whether to reconcile. */
 export interface DocumentChange<T> {

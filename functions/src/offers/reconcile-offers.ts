@@ -1,6 +1,7 @@
+import { type DocumentReference, getFirestore, type Query } from 'firebase-admin/firestore';
+
 import { hasDistanceDrifted, type Offer } from '@/domain/matching';
 import type { Worker } from '@/domain/worker';
-import { type DocumentReference, getFirestore, type Query } from 'firebase-admin/firestore';
 
 import { getOffersCollection } from '../firestore';
 

@@ -1,7 +1,8 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { isTaskAvailable, matchOffer } from '@/domain/matching';
 import type { Task } from '@/domain/task';
 import { addMilliseconds, DAY_MS } from '@/domain/time';
-import { GrpcStatus } from 'firebase-admin/firestore';
 
 import {
   findDocument,
@@ -13,6 +14,7 @@ import {
 import { hasErrorCode } from '../has-error-code';
 import { announceTask } from '../push/announce-task';
 import type { BackendServices } from '../services';
+
 import { queryCandidateWorkers } from './candidate-queries';
 import type { DocumentChange } from './document-change';
 import { type Match, reconcileOffers } from './reconcile-offers';

@@ -8,6 +8,7 @@ import {
   queryByWorker,
   readDocuments,
 } from '../firestore';
+
 import { queryCandidateTasks } from './candidate-queries';
 import type { DocumentChange } from './document-change';
 import { type Match, reconcileOffers } from './reconcile-offers';

@@ -5,6 +5,7 @@ import type { Worker } from '@/domain/worker';
 import { runTransaction } from '../firestore';
 import { type RateLimit, readRateLimit } from '../rate-limit';
 import type { PushSender } from '../services';
+
 import { notifyWorker } from './notify-worker';
 
 export function getTaskPushLimit(workerId: string): RateLimit {

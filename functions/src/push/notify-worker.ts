@@ -1,10 +1,12 @@
+import * as logger from 'firebase-functions/logger';
+
 import { formatRupees } from '@/domain/money';
 import type { PushData } from '@/domain/push';
 import type { Worker } from '@/domain/worker';
-import * as logger from 'firebase-functions/logger';
 
 import { findDocument, getRef } from '../firestore';
 import type { PushSender } from '../services';
+
 import { PUSH_TEXTS } from './push-texts';
 
 export interface Notification extends PushData {

@@ -1,5 +1,6 @@
-import type { ServerTicketTopic, SupportTicket } from '@/domain/support-ticket';
 import type { Transaction } from 'firebase-admin/firestore';
+
+import type { ServerTicketTopic, SupportTicket } from '@/domain/support-ticket';
 
 import { getCollection, queryByWorker, readDocuments } from '../firestore';
 

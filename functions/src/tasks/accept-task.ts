@@ -1,14 +1,16 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { matchOffer } from '@/domain/matching';
 import { assignTask } from '@/domain/task-transitions';
 import { getWorkError, type Worker } from '@/domain/worker';
-import { GrpcStatus } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
 import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { hasErrorCode } from '../has-error-code';
 import { idSchema } from '../schemas';
+
 import { getSkipRef, writeTask } from './task-documents';
 
 function getAcceptError(worker: Worker): ErrorCode | null {

@@ -1,12 +1,14 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { isTaskCancellable } from '@/domain/task';
 import { closeTask } from '@/domain/task-transitions';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { getRef, readDocument, runTransaction } from '../firestore';
 import { notifyWorker } from '../push/notify-worker';
 import { idSchema, shortTextSchema } from '../schemas';
+
 import { clearActiveTask, writeTask } from './task-documents';
 
 export const cancelTask = defineCallable({

@@ -1,3 +1,5 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import type { DevicePosition } from '@/domain/geo';
 import {
@@ -9,7 +11,6 @@ import {
 } from '@/domain/proof';
 import type { Task } from '@/domain/task';
 import { getCurrentStep } from '@/domain/task-steps';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { getRef, readDocument } from '../firestore';
 import { assertOwnUpload } from '../media/uploads';

@@ -1,11 +1,13 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { getCurrentStep } from '@/domain/task-steps';
 import { markStepDone } from '@/domain/task-transitions';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { getRef, readDocument, runTransaction } from '../firestore';
 import { dateTimeSchema, idSchema } from '../schemas';
+
 import { assertTaskActive, assertTaskAssigned, writeTask } from './task-documents';
 
 export const completeStep = defineCallable({

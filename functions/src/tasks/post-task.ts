@@ -1,3 +1,6 @@
+import * as logger from 'firebase-functions/logger';
+import { z } from 'zod';
+
 import type { SmsStatus } from '@/domain/callables';
 import { CITY_IDS } from '@/domain/cities';
 import { AppError } from '@/domain/errors';
@@ -5,14 +8,13 @@ import { MAX_EST_MINUTES, parseOtp, parsePhone } from '@/domain/parsers';
 import { getProofCodeHashInput } from '@/domain/proof';
 import { MAX_EXPIRY_MINUTES, POINT_NAMES, PROOF_TYPES, type Task, TASK_TYPES } from '@/domain/task';
 import { createOpenTask, getDraftError } from '@/domain/task-draft';
-import * as logger from 'firebase-functions/logger';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { findDocument, getRef, runTransaction } from '../firestore';
 import { computeSha256, deriveDocumentId } from '../hashing';
 import { coordinatesSchema, createParsedSchema, idSchema, shortTextSchema } from '../schemas';
 import type { SmsGateway } from '../services';
+
 import { writeTask } from './task-documents';
 
 const pointSchema = coordinatesSchema.extend({ label: shortTextSchema });

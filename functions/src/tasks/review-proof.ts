@@ -1,13 +1,15 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { closeTask } from '@/domain/task-transitions';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { getRef, readBatch, readDocument, runTransaction } from '../firestore';
-import { writeTask } from './task-documents';
 import { notifyWorker } from '../push/notify-worker';
 import { idSchema, reviewDecisionSchema } from '../schemas';
 import { releasePendingEarning, removePendingEarning } from '../wallet/ledger';
+
+import { writeTask } from './task-documents';
 
 export const reviewProof = defineCallable({
   name: 'reviewProof',

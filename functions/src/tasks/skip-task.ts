@@ -1,15 +1,17 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { isTaskActive, mayHoldGoods, SKIP_REASONS, type Task } from '@/domain/task';
 import { reopenTask } from '@/domain/task-transitions';
 import { isVerified } from '@/domain/worker';
-import type { Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { allowMissing, getOffersCollection, getRef, readBatch, runTransaction } from '../firestore';
 import { dateTimeSchema, idSchema } from '../schemas';
-import { clearActiveTask, getSkipRef, writeTask } from './task-documents';
 import { openServerTicket } from '../support/server-tickets';
+
+import { clearActiveTask, getSkipRef, writeTask } from './task-documents';
 
 function releaseTask(transaction: Transaction, task: Task, workerId: string): void {
   writeTask(transaction, reopenTask(task));

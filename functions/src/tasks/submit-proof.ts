@@ -1,17 +1,19 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import type { ProofResult } from '@/domain/callables';
 import { isUnfinishedReport, type Proof, type ProofFlag, UNFINISHED_REASONS } from '@/domain/proof';
 import type { Task } from '@/domain/task';
 import { closeTask, markStepDone, submitTask } from '@/domain/task-transitions';
-import type { Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { allowMissing, getRef, readBatch, runTransaction } from '../firestore';
 import { coordinatesSchema, dateTimeSchema, idSchema } from '../schemas';
-import { assertStepsDone, checkEvidence, type Submission } from './check-evidence';
-import { assertTaskActive, assertTaskAssigned, clearActiveTask, writeTask } from './task-documents';
 import { openServerTicket } from '../support/server-tickets';
 import { recordEarning } from '../wallet/ledger';
+
+import { assertStepsDone, checkEvidence, type Submission } from './check-evidence';
+import { assertTaskActive, assertTaskAssigned, clearActiveTask, writeTask } from './task-documents';
 
 const schema = z.object({
   requestId: idSchema,

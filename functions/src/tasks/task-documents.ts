@@ -1,6 +1,7 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
+
 import { AppError } from '@/domain/errors';
 import { isTaskActive, type Skip, type Task } from '@/domain/task';
-import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 
 import { getRef } from '../firestore';
 

@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { getAdjustmentEntryId, getAdjustmentError } from '@/domain/wallet';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import {
@@ -12,8 +13,9 @@ import {
   runTransaction,
 } from '../firestore';
 import { idSchema, shortTextSchema } from '../schemas';
-import { recordAdjustment } from './ledger';
 import { assertTaskAssigned, getSkipRef } from '../tasks/task-documents';
+
+import { recordAdjustment } from './ledger';
 
 export const adjustBalance = defineCallable({
   name: 'adjustBalance',

@@ -4,10 +4,16 @@
  * its cause, so a repeated request cannot write a second entry.
  */
 
-import type { Task } from '@/domain/task';
-import { applyLedgerEntry, type LedgerEntry, type Wallet } from '@/domain/wallet';
-import type { Settlement, Withdrawal } from '@/domain/withdrawal';
 import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Task } from '@/domain/task';
+import {
+  applyLedgerEntry,
+  getAdjustmentEntryId,
+  type LedgerEntry,
+  type Wallet,
+} from '@/domain/wallet';
+import type { Settlement, Withdrawal } from '@/domain/withdrawal';
 
 import { getRef } from '../firestore';
 
@@ -51,10 +57,6 @@ function addEntry(transaction: Transaction, wallet: Wallet, entry: LedgerEntry):
 
 function getEarningEntryId(task: Task): string {
   return `earning_${task.id}`;
-}
-
-export function getAdjustmentEntryId(requestId: string): string {
-  return `adjustment_${requestId}`;
 }
 
 function createEarningEntry({ workerId }: Wallet, { task, state, at }: Earning): LedgerEntry {

@@ -1,8 +1,9 @@
+import { z } from 'zod';
+
 import type { TransferInstructions } from '@/domain/callables';
 import { AppError } from '@/domain/errors';
 import { compareNames } from '@/domain/name-match';
 import { isWithdrawalOpen, type Withdrawal } from '@/domain/withdrawal';
-import { z } from 'zod';
 
 import { findUserById } from '../auth/auth-users';
 import { defineCallable } from '../callable';
@@ -17,9 +18,9 @@ import {
 import { idSchema } from '../schemas';
 
 // The number is not stored on the withdrawal, which its worker can read.
-async function getReviewerPhone(reviewerId: string): Promise<string> {
+async function getReviewerPhone(reviewerId: string): Promise<string | null> {
   const reviewer = await findUserById(reviewerId);
-  return reviewer?.phoneNumber ?? reviewerId;
+  return reviewer?.phoneNumber ?? null;
 }
 
 async function findReviewedMethodId(workerId: string): Promise<string | null> {

@@ -1,8 +1,10 @@
-import { isWithdrawalOpen, type Settlement, type Withdrawal } from '@/domain/withdrawal';
 import * as logger from 'firebase-functions/logger';
+
+import { isWithdrawalOpen, type Settlement, type Withdrawal } from '@/domain/withdrawal';
 
 import { findDocument, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import type { BackendServices, PayoutGateway, PayoutResult } from '../services';
+
 import { recordSettlement } from './ledger';
 import { notifySettlement } from './notify-settlement';
 

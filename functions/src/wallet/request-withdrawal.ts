@@ -1,11 +1,13 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { getWithdrawalError } from '@/domain/withdrawal';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { allowMissing, getRef, readBatch, runTransaction } from '../firestore';
 import { deriveDocumentId } from '../hashing';
 import { idSchema } from '../schemas';
+
 import { openWithdrawal } from './ledger';
 
 export const requestWithdrawal = defineCallable({

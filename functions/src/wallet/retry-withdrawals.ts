@@ -4,6 +4,7 @@ import { OPEN_WITHDRAWAL_STATUSES } from '@/domain/withdrawal';
 import { getCollection } from '../firestore';
 import { processEachDocument } from '../process-each-document';
 import type { BackendServices } from '../services';
+
 import { processWithdrawal } from './process-withdrawal';
 
 // Longer than the trigger's timeout, so that the first attempt has ended.

@@ -1,15 +1,17 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { parseBankReference } from '@/domain/parsers';
 import type { ReasonPreset } from '@/domain/reasons';
 import { isWithdrawalOpen, type Settlement, type Withdrawal } from '@/domain/withdrawal';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { createParsedSchema, idSchema, shortTextSchema } from '../schemas';
+import { ensureUnpaidBalanceTicket } from '../support/server-tickets';
+
 import { recordSettlement } from './ledger';
 import { notifySettlement } from './notify-settlement';
-import { ensureUnpaidBalanceTicket } from '../support/server-tickets';
 
 const BANK_RETURN_REASON: ReasonPreset = 'bank_returned';
 

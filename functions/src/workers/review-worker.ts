@@ -1,5 +1,6 @@
-import { AppError } from '@/domain/errors';
 import { z } from 'zod';
+
+import { AppError } from '@/domain/errors';
 
 import { defineCallable } from '../callable';
 import { getRef, readBatch, runTransaction } from '../firestore';

@@ -1,11 +1,12 @@
+import { type Firestore, getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import {
   normalizePayoutDetails,
   type PayoutDetails,
   type PayoutMethod,
 } from '@/domain/payout-method';
-import { type Firestore, getFirestore, type Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { getCollection, getRef, readBatch, runTransaction } from '../firestore';

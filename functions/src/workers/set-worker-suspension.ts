@@ -1,6 +1,7 @@
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { isVerified } from '@/domain/worker';
-import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { getRef, readDocument, runTransaction } from '../firestore';

@@ -1,3 +1,6 @@
+import type { Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
 import { AppError } from '@/domain/errors';
 import { parseFullName, parseOrThrow } from '@/domain/parsers';
 import {
@@ -9,14 +12,13 @@ import {
   type Verification,
 } from '@/domain/verification';
 import { getApplicationError, getDobError, hasProfileDetails, type Worker } from '@/domain/worker';
-import type { Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
 
 import { type CallerContext, defineCallable } from '../callable';
 import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { computeKeyedHash } from '../hashing';
 import { assertOwnUpload, deleteUploads } from '../media/uploads';
 import { dateTimeSchema, idSchema } from '../schemas';
+
 import { replaceIdNumberHash } from './id-number-hashes';
 
 interface IdNumberInput {

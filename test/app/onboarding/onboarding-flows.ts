@@ -1,6 +1,6 @@
 import type { Worker } from '@/domain/worker';
 import { createDraftWorker } from '@/test/support';
-import { findRole, press, startApp, takePhoto, waitForScreen } from '@/test/support/app';
+import { findRole, pressControl, startApp, takePhoto, waitForScreen } from '@/test/support/app';
 
 import { getMatchingTexts } from '../screen-helpers';
 
@@ -20,13 +20,13 @@ export async function createApplicant(fields: Partial<Worker> = {}) {
 
 export async function openPayoutForm() {
   await startApp({ user: await createDraftWorker(PROFILE) });
-  await press('I agree');
+  await pressControl('I agree');
 }
 
 export async function openVerificationForm() {
   const worker = await createApplicant();
   await startApp({ user: worker });
-  await press('I agree');
+  await pressControl('I agree');
   return worker;
 }
 
@@ -35,7 +35,7 @@ export function waitForUploads(uploadCount: number) {
 }
 
 export async function addCameraPhoto(label: string) {
-  await press(`${label}: Camera`);
+  await pressControl(`${label}: Camera`);
   await takePhoto();
 }
 
@@ -47,6 +47,6 @@ export async function addAllPhotos() {
 }
 
 export async function submitApplication() {
-  await press('Submit for review');
+  await pressControl('Submit for review');
   await findRole('heading', 'Review pending');
 }

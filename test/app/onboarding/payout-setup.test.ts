@@ -7,12 +7,13 @@ import {
   findRole,
   findText,
   getTexts,
-  press,
+  pressControl,
   setUpApp,
   startApp,
 } from '@/test/support/app';
 
 import { enterBankDetails, findErrorTexts } from '../screen-helpers';
+
 import { createApplicant, openPayoutForm, PROFILE } from './onboarding-flows';
 
 setUpApp();
@@ -32,7 +33,7 @@ test('bank details are saved in canonical form, with only the last four digits',
   await openPayoutForm();
   await enterBankDetails();
 
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Step 3 of 3');
 
   expect(await readCollection('payoutMethods')).toMatchObject([
@@ -43,13 +44,13 @@ test('bank details are saved in canonical form, with only the last four digits',
 test('invalid bank details are reported in Hindi, and the input is kept', async () => {
   const { errors, payout } = hi;
   await startApp({ user: await createDraftWorker({ ...PROFILE, language: 'hi' }) });
-  await press(hi.verification.consent);
-  await press(hi.payoutKinds.bank, 'radio');
+  await pressControl(hi.verification.consent);
+  await pressControl(hi.payoutKinds.bank, 'radio');
   await enterText(payout.accountNumber, '001234567890');
   await enterText(payout.repeatAccountNumber, '001234567891');
   await enterText(payout.ifsc, 'SBIN1234');
 
-  await press(hi.common.continue);
+  await pressControl(hi.common.continue);
 
   expect(await findErrorTexts(3)).toEqual([
     errors.account_number_mismatch,
@@ -63,7 +64,7 @@ test('correcting the first account number removes the mismatch error', async () 
   await openPayoutForm();
   await enterBankDetails();
   await enterText('Account number', '001234567899');
-  await press('Continue');
+  await pressControl('Continue');
   await findText('The two account numbers are different.');
 
   await enterText('Account number', '001234567890');
@@ -73,23 +74,23 @@ test('correcting the first account number removes the mismatch error', async () 
 
 test('an email address is refused as a UPI ID, in Hindi', async () => {
   await startApp({ user: await createDraftWorker({ ...PROFILE, language: 'hi' }) });
-  await press(hi.verification.consent);
+  await pressControl(hi.verification.consent);
   await enterText(hi.payout.upiId, 'ravi@gmail.com');
 
-  await press(hi.common.continue);
+  await pressControl(hi.common.continue);
 
   expect(await findErrorTexts()).toEqual([hi.errors.upi_is_email]);
 });
 
 test('errors in the bank fields do not block a UPI ID', async () => {
   await openPayoutForm();
-  await press('Bank account', 'radio');
-  await press('Continue');
+  await pressControl('Bank account', 'radio');
+  await pressControl('Continue');
   await findErrorTexts(4);
 
-  await press('UPI', 'radio');
+  await pressControl('UPI', 'radio');
   await enterText('UPI ID', '9876543210-2@YBL');
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Step 3 of 3');
 
   expect(await readCollection('payoutMethods')).toMatchObject([{ upiId: '9876543210-2@ybl' }]);
@@ -100,7 +101,7 @@ test('a method that the gateway refuses is reported, and the input is kept', asy
   await openPayoutForm();
   await enterText('UPI ID', 'ravi@okbank');
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await findErrorTexts()).toEqual([
     'These details could not be verified. Check them and try again.',
@@ -112,20 +113,20 @@ test('Back with unsaved input asks first, and Discard opens step 1', async () =>
   await openPayoutForm();
   await enterText('UPI ID', 'ravi@');
 
-  await press('Back');
-  await press('Discard');
+  await pressControl('Back');
+  await pressControl('Discard');
 
   expect(await findText('Step 1 of 3')).toBeOnTheScreen();
 });
 
 test('cancelling a change keeps the saved method', async () => {
   await startApp({ user: await createApplicant(), url: '/payout-setup' });
-  await press('I agree');
-  await press('Change payout method');
+  await pressControl('I agree');
+  await pressControl('Change payout method');
   await enterText('UPI ID', 'other@');
 
-  await press('Cancel');
-  await press('Continue');
+  await pressControl('Cancel');
+  await pressControl('Continue');
   await findText('Step 3 of 3');
 
   expect(await readCollection('payoutMethods')).toMatchObject([{ upiId: 'ravi@okbank' }]);

@@ -7,13 +7,14 @@ import {
   enterText,
   findText,
   pickDate,
-  press,
+  pressControl,
   setUpApp,
   startApp,
   waitForTextRemoval,
 } from '@/test/support/app';
 
 import { findErrorTexts } from '../screen-helpers';
+
 import { PROFILE } from './onboarding-flows';
 
 setUpApp();
@@ -23,12 +24,12 @@ test('Continue saves the profile and opens step 2', async () => {
   await startApp({ user: worker });
   await enterText('Full name', '  काव्य   शर्मा ');
   await pickDate('Date of birth', '1998-02-28');
-  await press('Pune', 'radio');
-  await press('Delivery', 'checkbox');
-  await press('Wait in a queue', 'checkbox');
-  await press('Bicycle', 'radio');
+  await pressControl('Pune', 'radio');
+  await pressControl('Delivery', 'checkbox');
+  await pressControl('Wait in a queue', 'checkbox');
+  await pressControl('Bicycle', 'radio');
 
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Step 2 of 3');
 
   expect(await readById('workers', worker.id)).toMatchObject({
@@ -45,7 +46,7 @@ test('an empty form shows the error of each required field in Hinglish', async (
   await startApp({ user: await createDraftWorker({ language: 'hinglish' }) });
   await findText(profile.setupTitle);
 
-  await press(common.continue);
+  await pressControl(common.continue);
 
   expect(await findErrorTexts(4)).toEqual([
     errors.field_required,
@@ -60,10 +61,10 @@ test('an invalid name and age are reported in Hindi, and the input is kept', asy
   await startApp({ user: await createDraftWorker({ language: 'hi' }) });
   await enterText(hi.profile.name, 'Ravi 123');
   await pickDate(hi.profile.dob, `${new Date().getFullYear() - 16}-01-01`);
-  await press('मुंबई', 'radio');
-  await press(hi.taskTypes.delivery, 'checkbox');
+  await pressControl('मुंबई', 'radio');
+  await pressControl(hi.taskTypes.delivery, 'checkbox');
 
-  await press(hi.common.continue);
+  await pressControl(hi.common.continue);
 
   expect(await findErrorTexts(2)).toEqual([hi.errors.name_characters, hi.errors.under_age]);
   expect(screen.getByLabelText(hi.profile.name)).toHaveDisplayValue('Ravi 123');
@@ -72,7 +73,7 @@ test('an invalid name and age are reported in Hindi, and the input is kept', asy
 
 test('the error summary disappears once the last field is corrected', async () => {
   await startApp({ user: await createDraftWorker({ ...PROFILE, name: null }) });
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Fix the fields marked in red.');
 
   await enterText('Full name', 'Ravi Kumar');
@@ -84,10 +85,10 @@ test('the error summary disappears once the last field is corrected', async () =
 test('changing the language translates a visible error and keeps the input', async () => {
   await startApp({ user: await createDraftWorker({ ...PROFILE, name: null }) });
   await enterText('Full name', 'Ravi 123');
-  await press('Continue');
+  await pressControl('Continue');
   await findErrorTexts();
 
-  await press('हिं', 'radio');
+  await pressControl('हिं', 'radio');
 
   expect(await screen.findByLabelText(hi.profile.name)).toHaveDisplayValue('Ravi 123');
   expect(await findErrorTexts()).toEqual([hi.errors.name_characters]);

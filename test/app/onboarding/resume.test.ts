@@ -9,7 +9,7 @@ import {
   findRole,
   findText,
   getRequestCount,
-  press,
+  pressControl,
   restartApp,
   setUpApp,
   startApp,
@@ -17,6 +17,7 @@ import {
 } from '@/test/support/app';
 
 import { enterBankDetails } from '../screen-helpers';
+
 import {
   addAllPhotos,
   openPayoutForm,
@@ -44,7 +45,7 @@ test('a restart before the profile is saved resumes at step 1', async () => {
 test('a restart after the profile is saved resumes at step 2', async () => {
   await startApp({ user: await createDraftWorker({ ...PROFILE, name: null }) });
   await enterText('Full name', 'Ravi Kumar');
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Step 2 of 3');
 
   await restartApp();
@@ -55,7 +56,7 @@ test('a restart after the profile is saved resumes at step 2', async () => {
 test('a restart after the payout method is saved resumes at step 3', async () => {
   await openPayoutForm();
   await enterText('UPI ID', 'ravi@okbank');
-  await press('Continue');
+  await pressControl('Continue');
   await findText('Step 3 of 3');
 
   await restartApp();
@@ -67,16 +68,16 @@ test('Back from a resumed step shows what the earlier steps saved', async () => 
   await openVerificationForm();
   await findText('ID front');
 
-  await press('Back');
+  await pressControl('Back');
   await findText('ravi@okbank');
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Ravi Kumar');
 });
 
 test('a restart keeps the consent, the ID type and the photos, but not the ID number', async () => {
   const worker = await openVerificationForm();
-  await press('PAN', 'radio');
+  await pressControl('PAN', 'radio');
   await enterText('PAN number', 'ABCPE1234F');
   await addAllPhotos();
 
@@ -95,7 +96,7 @@ test('an image that is picked while the app is terminated is uploaded to its fie
     .mockReturnValue(new Promise(() => {}));
   jest.spyOn(deviceServices.imagePicker, 'getPendingImage').mockResolvedValue(createImageFile());
   await openVerificationForm();
-  await press('ID back: Gallery');
+  await pressControl('ID back: Gallery');
   await waitForScreen(() => expect(pickImage).toHaveBeenCalled());
 
   await restartApp();
@@ -107,7 +108,7 @@ test('an image that is picked while the app is terminated is uploaded to its fie
 test('AsyncStorage never receives a full ID or account number', async () => {
   await openPayoutForm();
   await enterBankDetails();
-  await press('Continue');
+  await pressControl('Continue');
   await enterText('Aadhaar number', '2341 2341 2346');
   await addAllPhotos();
 
@@ -122,8 +123,8 @@ test('signing out from Help deletes the verification draft', async () => {
   await openVerificationForm();
   await waitUntil(async () => (await readStoredText()).includes('consentedAt'));
 
-  await press('Help');
-  await press('Sign out');
+  await pressControl('Help');
+  await pressControl('Sign out');
   await findRole('button', 'Send code');
 
   await waitForScreen(async () => expect(await readStoredText()).not.toContain('consentedAt'));

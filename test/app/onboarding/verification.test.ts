@@ -11,7 +11,7 @@ import {
   getRequestCount,
   holdNextRequest,
   loseNextResponse,
-  press,
+  pressControl,
   setUpApp,
   startApp,
   takePhoto,
@@ -19,6 +19,7 @@ import {
 } from '@/test/support/app';
 
 import { findDetail, findErrorTexts, NETWORK_ERROR_TEXT } from '../screen-helpers';
+
 import {
   addAllPhotos,
   addCameraPhoto,
@@ -45,11 +46,11 @@ test.each([
 ])('the %s number %s shows %s in Hindi and is kept', async (idType, idNumber, errorCode) => {
   const label = hi.verification.idNumber.replace('{{idType}}', hi.idTypes[idType]);
   await startApp({ user: await createApplicant({ language: 'hi' }) });
-  await press(hi.verification.consent);
-  await press(hi.idTypes[idType], 'radio');
+  await pressControl(hi.verification.consent);
+  await pressControl(hi.idTypes[idType], 'radio');
   await enterText(label, idNumber);
 
-  await press(hi.verification.submit);
+  await pressControl(hi.verification.submit);
 
   expect(await findRole('alert', hi.errors[errorCode])).toBeOnTheScreen();
   expect(screen.getByLabelText(label)).toHaveDisplayValue(idNumber);
@@ -61,7 +62,7 @@ test('each missing photo is marked, and nothing is submitted', async () => {
   await addCameraPhoto('ID front');
   await waitForUploads(1);
 
-  await press('Submit for review');
+  await pressControl('Submit for review');
 
   expect(await findErrorTexts(2)).toEqual(['Add this photo.', 'Add this photo.']);
   expect(getRequestCount('submitVerification')).toBe(0);
@@ -69,11 +70,11 @@ test('each missing photo is marked, and nothing is submitted', async () => {
 
 test('ID photos from the gallery are submitted with the masked number', async () => {
   const worker = await openVerificationForm();
-  await press('Driving licence', 'radio');
+  await pressControl('Driving licence', 'radio');
   await enterText('Driving licence number', 'dl-1420110012345');
-  await press('ID front: Gallery');
+  await pressControl('ID front: Gallery');
   await waitForUploads(1);
-  await press('ID back: Gallery');
+  await pressControl('ID back: Gallery');
   await waitForUploads(2);
   await addCameraPhoto('Selfie');
   await waitForUploads(3);
@@ -91,7 +92,7 @@ test('ID photos from the gallery are submitted with the masked number', async ()
 test('the selfie comes only from the front camera', async () => {
   await openVerificationForm();
 
-  await press('Selfie: Camera');
+  await pressControl('Selfie: Camera');
 
   expect(await screen.findByTestId('front-camera')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Selfie: Gallery' })).not.toBeOnTheScreen();
@@ -103,7 +104,7 @@ test('closing the gallery with no image keeps the earlier photo', async () => {
   await enterText('Aadhaar number', '2341 2341 2346');
   await addAllPhotos();
 
-  await press('ID front: Gallery');
+  await pressControl('ID front: Gallery');
   await submitApplication();
 
   expect(getRequestCount('uploadMedia')).toBe(3);
@@ -126,7 +127,7 @@ test('a failed upload is retried with the same photo, and the form is kept', asy
   await addCameraPhoto('ID front');
   await findRole('alert', NETWORK_ERROR_TEXT);
 
-  await press('Retry');
+  await pressControl('Retry');
   await waitForUploads(1);
 
   expect(await getMediaKeys()).toHaveLength(1);
@@ -139,7 +140,7 @@ test('a submission whose response is lost still opens the review status', async 
   await addAllPhotos();
   loseNextResponse('submitVerification');
 
-  await press('Submit for review');
+  await pressControl('Submit for review');
 
   expect(await findRole('heading', 'Review pending')).toBeOnTheScreen();
 });
@@ -148,10 +149,10 @@ describe('after a rejection', () => {
   async function reopenVerificationForm() {
     const worker = await createPendingWorker({ status: 'rejected', rejectReason: 'id_blurry' });
     await startApp({ user: worker, url: '/review-status' });
-    await press('Edit and resubmit');
-    await press('Continue');
+    await pressControl('Edit and resubmit');
+    await pressControl('Continue');
     await findText('ravi@okbank');
-    await press('Continue');
+    await pressControl('Continue');
     await findText('Leave empty to keep XXXXXX234F.');
     return worker;
   }
@@ -160,10 +161,10 @@ describe('after a rejection', () => {
     await startApp({
       user: await createPendingWorker({ status: 'rejected', rejectReason: 'id_blurry' }),
     });
-    await press('View status');
-    await press('Edit and resubmit');
+    await pressControl('View status');
+    await pressControl('Edit and resubmit');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findRole('heading', 'Hello, Ravi Kumar')).toBeOnTheScreen();
   });
@@ -178,7 +179,7 @@ describe('after a rejection', () => {
     const worker = await reopenVerificationForm();
     const { idBackKey, selfieKey, payoutMethodId } = await readById('verifications', worker.id);
 
-    await press('ID front: Retake');
+    await pressControl('ID front: Retake');
     await takePhoto();
     await waitForUploads(1);
     await submitApplication();
@@ -198,8 +199,8 @@ describe('after a rejection', () => {
   test('another ID type needs its own number', async () => {
     await reopenVerificationForm();
 
-    await press('Aadhaar', 'radio');
-    await press('Submit for review');
+    await pressControl('Aadhaar', 'radio');
+    await pressControl('Submit for review');
 
     expect(await findErrorTexts()).toEqual(['Fill this in.']);
   });

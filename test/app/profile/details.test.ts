@@ -4,7 +4,7 @@ import {
   findRole,
   findText,
   getTexts,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setUpApp,
@@ -19,7 +19,7 @@ setUpApp();
 async function openProfile() {
   const worker = await createApprovedWorker({ phone: '9876543210', skills: ['delivery'] });
   await startApp({ user: worker });
-  await press('Profile', 'tab');
+  await pressControl('Profile', 'tab');
   return worker;
 }
 
@@ -43,12 +43,12 @@ test('Profile shows the details and the status of the worker', async () => {
 
 test('changed work details are saved and shown on Profile', async () => {
   const worker = await openProfile();
-  await press('Skills, vehicle and city');
-  await press('Jaipur', 'radio');
-  await press('Take photos', 'checkbox');
-  await press('Two-wheeler', 'radio');
+  await pressControl('Skills, vehicle and city');
+  await pressControl('Jaipur', 'radio');
+  await pressControl('Take photos', 'checkbox');
+  await pressControl('Two-wheeler', 'radio');
 
-  await press('Save');
+  await pressControl('Save');
   await findText('Delivery, Take photos');
 
   expect(await readById('workers', worker.id)).toMatchObject({
@@ -60,10 +60,10 @@ test('changed work details are saved and shown on Profile', async () => {
 
 test('work details with no skill are refused', async () => {
   await openProfile();
-  await press('Skills, vehicle and city');
-  await press('Delivery', 'checkbox');
+  await pressControl('Skills, vehicle and city');
+  await pressControl('Delivery', 'checkbox');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await findErrorTexts()).toEqual(['Choose at least one type of task.']);
 });
@@ -71,7 +71,7 @@ test('work details with no skill are refused', async () => {
 test('a chosen language applies at once and is saved to the profile', async () => {
   const worker = await openProfile();
 
-  await press('हिं', 'radio');
+  await pressControl('हिं', 'radio');
 
   expect(await findRole('tab', hi.tabs.wallet)).toBeOnTheScreen();
   await waitForScreen(async () =>
@@ -82,7 +82,7 @@ test('a chosen language applies at once and is saved to the profile', async () =
 test('a language that is chosen with no network is saved after a restart and a reconnect', async () => {
   const worker = await openProfile();
   await setAirplaneMode(true);
-  await press('हिं', 'radio');
+  await pressControl('हिं', 'radio');
   await findRole('tab', hi.tabs.wallet);
 
   await restartApp();

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { createApprovedWorker, payoutGateway } from '@/test/support';
-import { enterText, findRole, findText, press, setUpApp, startApp } from '@/test/support/app';
+import {
+  enterText,
+  findRole,
+  findText,
+  pressControl,
+  setUpApp,
+  startApp,
+} from '@/test/support/app';
 
 import { createWithdrawal, enterBankDetails, findDetail, findErrorTexts } from '../screen-helpers';
 
@@ -9,7 +16,7 @@ setUpApp();
 
 async function openPayoutMethod(worker) {
   await startApp({ user: worker, url: '/profile' });
-  await press('Payout method');
+  await pressControl('Payout method');
   await findText('ravi@okbank');
 }
 
@@ -17,7 +24,7 @@ test('a saved bank account replaces the current method', async () => {
   await openPayoutMethod(await createApprovedWorker());
   await enterBankDetails();
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await findDetail('Account ••7890')).toBe('Ravi Kumar · SBIN0001234');
   expect(screen.queryByText('ravi@okbank')).not.toBeOnTheScreen();
@@ -26,10 +33,10 @@ test('a saved bank account replaces the current method', async () => {
 test('OK after a save returns to Profile without a question', async () => {
   await openPayoutMethod(await createApprovedWorker());
   await enterBankDetails();
-  await press('Save');
+  await pressControl('Save');
   await findRole('heading', 'Saved');
 
-  await press('OK');
+  await pressControl('OK');
 
   expect(await findText('Your details')).toBeOnTheScreen();
 });
@@ -39,7 +46,7 @@ test('a method that the gateway refuses leaves the current one in use', async ()
   await openPayoutMethod(await createApprovedWorker());
   await enterText('UPI ID', 'ravi@newbank');
 
-  await press('Save');
+  await pressControl('Save');
 
   expect(await findErrorTexts()).toEqual([
     'These details could not be verified. Check them and try again.',

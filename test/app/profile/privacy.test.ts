@@ -11,7 +11,7 @@ import {
   findText,
   getRequestCount,
   getTexts,
-  press,
+  pressControl,
   setUpApp,
   startApp,
   waitForScreen,
@@ -23,12 +23,12 @@ setUpApp();
 
 async function openDeletionSheet(worker) {
   await startApp({ user: worker, url: '/profile' });
-  await press('Privacy and your data');
+  await pressControl('Privacy and your data');
   await findText('What we collect');
-  await press('Delete my account');
+  await pressControl('Delete my account');
 }
 
-test('the confirmation says what goes and what stays before anything is deleted', async () => {
+test('the confirmation lists the deleted and the retained data before anything is deleted', async () => {
   await openDeletionSheet(await createApprovedWorker());
 
   await findRole('heading', 'Delete your account?');
@@ -40,7 +40,7 @@ test('the confirmation says what goes and what stays before anything is deleted'
 test('a confirmed request deletes the ID photos and shows the account as being deleted', async () => {
   await openDeletionSheet(await createApprovedWorker());
 
-  await press('Yes, delete');
+  await pressControl('Yes, delete');
   await findText('Your account is being deleted');
 
   expect(screen.queryByRole('button', { name: 'Delete my account' })).not.toBeOnTheScreen();
@@ -52,7 +52,7 @@ test('a request during an active task is refused with the reason', async () => {
   await createActiveTask(worker);
   await openDeletionSheet(worker);
 
-  await press('Yes, delete');
+  await pressControl('Yes, delete');
 
   expect(await findErrorTexts()).toEqual([
     'A task is still in progress. It must be finished or left first.',

@@ -15,7 +15,7 @@ import {
   enterText,
   findRole,
   findText,
-  press,
+  pressControl,
   setAirplaneMode,
   setFirestoreConnected,
   setUpApp,
@@ -34,19 +34,19 @@ setUpApp();
 async function openSupport() {
   const worker = await createApprovedWorker();
   await startApp({ user: worker, url: '/profile' });
-  await press('Help and support');
+  await pressControl('Help and support');
   return worker;
 }
 
 async function sendMessage(message) {
   await enterText('Your message', message);
-  await press('Send');
+  await pressControl('Send');
   await findRole('heading', 'Message sent');
 }
 
 test('a message from Profile opens a ticket with no task', async () => {
   const worker = await openSupport();
-  await press('Write to us');
+  await pressControl('Write to us');
 
   await sendMessage(' मेरे पैसे कब आएँगे?\n');
 
@@ -59,7 +59,7 @@ test('a message from the active task has the task attached', async () => {
   const worker = await createApprovedWorker();
   const task = await createActiveTask(worker);
   await startApp({ user: worker, url: '/tasks/active' });
-  await press('Support');
+  await pressControl('Support');
   await findText('Your task is attached to this message.');
 
   await sendMessage('The gate is locked');
@@ -70,9 +70,9 @@ test('a message from the active task has the task attached', async () => {
 test('a reply appears under its message while the list is open', async () => {
   const reviewer = await createReviewer();
   await openSupport();
-  await press('Write to us');
+  await pressControl('Write to us');
   await sendMessage('Where is my pay?');
-  await press('View your messages');
+  await pressControl('View your messages');
   await findText('Waiting for reply');
   const [ticket] = await readCollection('supportTickets');
 
@@ -87,43 +87,43 @@ test('the list omits the tickets of other workers', async () => {
   await createTicket(firestore, { workerId, taskId: null, message: 'Where is my pay?' });
   await openSupport();
 
-  await press('Your messages');
+  await pressControl('Your messages');
 
   expect(await findText('Messages that you send us will appear here.')).toBeOnTheScreen();
 });
 
 test('a message over the limit is refused with the limit', async () => {
   await openSupport();
-  await press('Write to us');
+  await pressControl('Write to us');
   await enterText('Your message', 'a'.repeat(2001));
 
-  await press('Send');
+  await pressControl('Send');
 
   expect(await findErrorTexts()).toEqual(['A message can have up to 2000 characters.']);
 });
 
 test('the hardware back button asks before it discards a message', async () => {
   await openSupport();
-  await press('Write to us');
+  await pressControl('Write to us');
   await enterText('Your message', 'Where is');
 
   pressHardwareBack();
-  await press('Keep editing');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Where is');
 });
 
 test('a retry after a timeout sends no second ticket', async () => {
   await openSupport();
-  await press('Write to us');
+  await pressControl('Write to us');
   await enterText('Your message', 'Where is my pay?');
   await setFirestoreConnected(false);
-  await press('Send');
+  await pressControl('Send');
   await findRole('button', 'Send', { busy: true });
   advanceTime(15 * SECOND_MS);
   await findRole('alert', NETWORK_ERROR_TEXT);
 
-  await press('Send');
+  await pressControl('Send');
   await setFirestoreConnected(true);
   await findRole('heading', 'Message sent');
 
@@ -132,7 +132,7 @@ test('a retry after a timeout sends no second ticket', async () => {
 
 test('Send is disabled with no network', async () => {
   await openSupport();
-  await press('Write to us');
+  await pressControl('Write to us');
 
   await setAirplaneMode(true);
 
@@ -143,7 +143,7 @@ test('a common question expands to its answer, with the payout time of the opera
   deviceServices.operator.payoutWorkingDays = 3;
   await openSupport();
 
-  await press('When do I get paid?');
+  await pressControl('When do I get paid?');
 
   expect(await findText(/^Pay reaches your wallet/)).toHaveTextContent(
     /Withdraw ₹100 or more, and it reaches your account within 3 working days/,
@@ -158,8 +158,8 @@ test('the contact rows open the dialer and the mail app', async () => {
   });
   await openSupport();
 
-  await press('Call us');
-  await press('Email us');
+  await pressControl('Call us');
+  await pressControl('Email us');
 
   expect(device.openedUrls).toEqual(['tel:+911100000000', 'mailto:help@example.com']);
 });

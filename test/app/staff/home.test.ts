@@ -14,13 +14,14 @@ import {
   findRole,
   findText,
   openRoute,
-  press,
+  pressControl,
   setUpApp,
   startApp,
   waitForScreen,
 } from '@/test/support/app';
 
 import { createWithdrawal, getMatchingTexts } from '../screen-helpers';
+
 import { startStaffApp } from './staff-flows';
 
 setUpApp();
@@ -73,11 +74,11 @@ test('a count is refreshed after 15 s', async () => {
 test('a count is refreshed on return from its queue', async () => {
   await startStaffApp();
   await findQueueCount('Review queue');
-  await press('Review queue');
+  await pressControl('Review queue');
   await findText('No profiles are waiting.');
   await createPendingWorker();
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await findRole('button', '1')).toHaveTextContent(/Review queue/);
 });
@@ -87,7 +88,7 @@ test('the overdue queue lists only an active task past twice its estimate', asyn
   await createTaskAcceptedBefore(await createApprovedWorker(), 61);
   await startStaffApp();
 
-  await press('Overdue tasks');
+  await pressControl('Overdue tasks');
   await findText(/^₹/);
 
   expect(getMatchingTexts(/^₹/)).toEqual(['₹61']);
@@ -123,11 +124,11 @@ test('a reviewer who opens a worker link is sent to the queues', async () => {
   expect(await findRole('heading', 'Waiting for you')).toBeOnTheScreen();
 });
 
-test('a link to a missing item says so, and Back opens the queues', async () => {
+test('a link to a missing item shows not_found, and Back opens the queues', async () => {
   await startStaffApp('/staff/tasks/missing');
   await findText('This is no longer available.');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await findRole('heading', 'Waiting for you')).toBeOnTheScreen();
 });
@@ -135,8 +136,8 @@ test('a link to a missing item says so, and Back opens the queues', async () => 
 test('a reviewer can sign out', async () => {
   await startStaffApp();
 
-  await press('Sign out');
-  await press('Yes, sign out');
+  await pressControl('Sign out');
+  await pressControl('Yes, sign out');
 
   expect(await findRole('button', 'Send code')).toBeOnTheScreen();
 });

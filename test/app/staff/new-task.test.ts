@@ -15,7 +15,7 @@ import {
   holdNextRequest,
   loseNextResponse,
   moveDevice,
-  press,
+  pressControl,
   setDeviceSettings,
   setUpApp,
 } from '@/test/support/app';
@@ -26,6 +26,7 @@ import {
   NETWORK_ERROR_TEXT,
   pressHardwareBack,
 } from '../screen-helpers';
+
 import { enterLocations, enterTerms, openReviewStep, postTask } from './new-task-flows';
 import { startStaffApp } from './staff-flows';
 
@@ -33,7 +34,7 @@ setUpApp();
 
 beforeEach(async () => {
   await startStaffApp();
-  await press('New task');
+  await pressControl('New task');
   await enterLocations();
 });
 
@@ -50,7 +51,7 @@ describe('points', () => {
   test('Use my location fills in the position of the phone', async () => {
     moveDevice({ lat: 28.61291234567, lng: 77.22951234567 });
 
-    await press('Pickup: Use my location');
+    await pressControl('Pickup: Use my location');
 
     expect(await screen.findByDisplayValue('28.612912, 77.229512')).toHaveAccessibleName(
       'Pickup coordinates',
@@ -60,7 +61,7 @@ describe('points', () => {
   test('Use my location with no permission shows the cause and keeps the input', async () => {
     setDeviceSettings({ locationPermission: 'denied' });
 
-    await press('Pickup: Use my location');
+    await pressControl('Pickup: Use my location');
 
     expect(await findErrorTexts()).toEqual([
       'Could not get your location. Check that location is on and allowed.',
@@ -72,7 +73,7 @@ describe('points', () => {
     await enterText('Pickup coordinates', '77.2167, 28.6315');
     await enterText('Drop coordinates', 'https://maps.example/abc');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await findErrorTexts(2)).toEqual([
       'This point is outside the chosen city. Latitude comes first.',
@@ -81,18 +82,18 @@ describe('points', () => {
   });
 
   test('correcting the city removes the errors of its points', async () => {
-    await press('Mumbai', 'radio');
-    await press('Continue');
+    await pressControl('Mumbai', 'radio');
+    await pressControl('Continue');
     await findErrorTexts(2);
 
-    await press('Delhi NCR', 'radio');
+    await pressControl('Delhi NCR', 'radio');
 
     expect(await findErrorTexts(0)).toEqual([]);
   });
 
   test('a queue task ignores an invalid drop that was entered for another type', async () => {
     await enterText('Drop coordinates', 'unknown');
-    await press('Wait in a queue', 'radio');
+    await pressControl('Wait in a queue', 'radio');
     await enterTerms();
 
     const task = await postTask();
@@ -103,12 +104,12 @@ describe('points', () => {
 
 test('custom steps are posted at their points, without a removed one', async () => {
   await enterTerms();
-  await press('Add a step');
-  await press('Remove step');
-  await press('Add a step');
+  await pressControl('Add a step');
+  await pressControl('Remove step');
+  await pressControl('Add a step');
   await enterText('Extra step 1', 'Ring twice');
-  await press('Drop', 'radio');
-  await press('Add a step');
+  await pressControl('Drop', 'radio');
+  await pressControl('Add a step');
   await enterText('Extra step 2', 'Ask for order 42');
 
   const task = await postTask();
@@ -126,7 +127,7 @@ test('custom steps are posted at their points, without a removed one', async () 
 
 describe('back navigation', () => {
   test.each([
-    ['the Back button', () => press('Back')],
+    ['the Back button', () => pressControl('Back')],
     ['the hardware back button', pressHardwareBack],
   ])('%s returns one step at a time and keeps the input', async (_, goBack) => {
     await enterTerms();
@@ -141,18 +142,18 @@ describe('back navigation', () => {
   test('an invalid pay does not block step 1, and is refused again on step 2', async () => {
     await enterTerms();
     await enterText('Pay', '9');
-    await press('Back');
-    await press('Continue');
+    await pressControl('Back');
+    await pressControl('Continue');
     await findText('Step 2 of 3');
 
-    await press('Continue');
+    await pressControl('Continue');
 
     expect(await findErrorTexts()).toEqual(['A task pays ₹10 to ₹10,000.']);
   });
 
   test('Back from step 1 asks first, and Discard leaves the form', async () => {
-    await press('Back');
-    await press('Discard');
+    await pressControl('Back');
+    await pressControl('Discard');
 
     expect(await findRole('heading', 'Waiting for you')).toBeOnTheScreen();
   });
@@ -161,7 +162,7 @@ describe('back navigation', () => {
     await enterTerms();
     await postTask();
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findRole('heading', 'Waiting for you')).toBeOnTheScreen();
   });
@@ -170,14 +171,14 @@ describe('back navigation', () => {
 describe('with code proof', () => {
   beforeEach(async () => {
     await enterTerms();
-    await press('Code proof', 'radio');
+    await pressControl('Code proof', 'radio');
     await enterText('Recipient’s mobile (optional)', '+91 98765 43210');
   });
 
   async function losePostResponse() {
     await openReviewStep();
     loseNextResponse('postTask');
-    await press('Post task');
+    await pressControl('Post task');
     await findRole('alert', NETWORK_ERROR_TEXT);
   }
 
@@ -185,7 +186,7 @@ describe('with code proof', () => {
     await setGatewayFailure('sms.send');
     const task = await postTask();
 
-    await press('Copy Proof code');
+    await pressControl('Copy Proof code');
 
     expect(await findText(/^The SMS failed/)).toBeOnTheScreen();
     expect(await readById('taskSecrets', task.id)).toMatchObject({
@@ -196,7 +197,7 @@ describe('with code proof', () => {
   test('a retry after a lost response posts one task and shows the texted code', async () => {
     await losePostResponse();
 
-    await press('Post task');
+    await pressControl('Post task');
     const code = await findDetail('Proof code');
 
     expect(await readCollection('tasks')).toHaveLength(1);
@@ -206,7 +207,7 @@ describe('with code proof', () => {
   test('going back after a lost response and posting the same values posts one task', async () => {
     await losePostResponse();
 
-    await press('Back');
+    await pressControl('Back');
     await postTask();
 
     expect(await readCollection('tasks')).toHaveLength(1);
@@ -216,10 +217,10 @@ describe('with code proof', () => {
   test('Back is ignored during the request, so that the code is shown', async () => {
     await openReviewStep();
     const request = holdNextRequest('postTask');
-    await press('Post task');
+    await pressControl('Post task');
     await findRole('button', 'Post task', { busy: true });
 
-    await press('Back');
+    await pressControl('Back');
     request.release();
 
     expect(await findDetail('Proof code')).toMatch(/^\d{6}$/);

@@ -14,12 +14,13 @@ import {
   findRole,
   findText,
   holdNextRequest,
-  press,
+  pressControl,
   setUpApp,
   waitForScreen,
 } from '@/test/support/app';
 
 import { BANK_DETAILS, findDetail, findErrorTexts, getMatchingTexts } from '../screen-helpers';
+
 import { startStaffApp, submitReason } from './staff-flows';
 
 setUpApp();
@@ -106,7 +107,7 @@ test('an ID photo opens in the zoomable viewer', async () => {
   const { url } = await worker.api.getMediaUrl({ key: idBackKey });
   await openProfile(worker);
 
-  await press('Enlarge: ID back');
+  await pressControl('Enlarge: ID back');
   await findRole('button', 'Zoom in');
 
   expect(screen.getByLabelText('ID back').props.source).toMatchObject([{ uri: url }]);
@@ -116,7 +117,7 @@ test('a photo that fails to load can be retried', async () => {
   failNextRequest('getMediaUrl');
   await openProfile(await createPendingWorker());
 
-  await press('Retry');
+  await pressControl('Retry');
 
   await waitForScreen(() =>
     expect(screen.getAllByRole('button', { name: /^Enlarge/ })).toHaveLength(3),
@@ -127,9 +128,9 @@ test('each decision opens the next profile, and the last one returns to the queu
   const firstWorker = await createPendingWorker({ name: 'Zoya Khan' });
   const secondWorker = await createPendingWorker({ name: 'Amir Khan' });
   await startStaffApp('/staff/profiles');
-  await press('Zoya Khan');
+  await pressControl('Zoya Khan');
 
-  await press('Approve');
+  await pressControl('Approve');
   await findText('Amir Khan');
   await submitReason('Reject', 'Name does not match', 'Reject profile');
   await findText('No profiles are waiting.');
@@ -144,8 +145,8 @@ test('each decision opens the next profile, and the last one returns to the queu
 test('a rejection needs a reason', async () => {
   await openProfile(await createPendingWorker());
 
-  await press('Reject');
-  await press('Reject profile');
+  await pressControl('Reject');
+  await pressControl('Reject profile');
 
   expect(await findErrorTexts()).toEqual(['Choose one.']);
 });
@@ -153,11 +154,11 @@ test('a rejection needs a reason', async () => {
 test('a rejection can have a free-text reason', async () => {
   const worker = await createPendingWorker();
   await openProfile(worker);
-  await press('Reject');
-  await press('Another reason', 'radio');
+  await pressControl('Reject');
+  await pressControl('Another reason', 'radio');
   await enterText('Write the reason', 'The card has expired');
 
-  await press('Reject profile');
+  await pressControl('Reject profile');
   await findText('No profiles are waiting.');
 
   expect(await readById('workers', worker.id)).toMatchObject({
@@ -172,16 +173,16 @@ test('the decision of another reviewer replaces the buttons with a link to the n
 
   await rejectAsOtherReviewer(worker);
   await findText(ALREADY_DECIDED_TEXT);
-  await press('Open the next one');
+  await pressControl('Open the next one');
 
   expect(await findText('Amir Khan')).toBeOnTheScreen();
 });
 
-test('of two concurrent decisions the first stands, and the other reviewer is told', async () => {
+test('of two concurrent decisions the first commits, and the other reviewer sees already_reviewed', async () => {
   const worker = await createPendingWorker();
   await openProfile(worker);
   const approval = holdNextRequest('reviewWorker');
-  await press('Approve');
+  await pressControl('Approve');
 
   await rejectAsOtherReviewer(worker);
   approval.release();

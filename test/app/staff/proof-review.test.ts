@@ -8,9 +8,17 @@ import {
   readById,
   submitPhoto,
 } from '@/test/support';
-import { device, failNextRequest, findRole, findText, press, setUpApp } from '@/test/support/app';
+import {
+  device,
+  failNextRequest,
+  findRole,
+  findText,
+  pressControl,
+  setUpApp,
+} from '@/test/support/app';
 
 import { findDetail, findErrorTexts, NETWORK_ERROR_TEXT } from '../screen-helpers';
+
 import { startStaffApp, submitReason } from './staff-flows';
 
 setUpApp();
@@ -29,7 +37,7 @@ test('a proof shows its photo, its distance, its step times and why it was flagg
   });
   await startStaffApp('/staff/proofs');
 
-  await press('Sharma Store, Paharganj');
+  await pressControl('Sharma Store, Paharganj');
 
   expect(await findRole('button', 'Enlarge: Photo proof')).toBeOnTheScreen();
   expect(await findDetail('Why it was flagged')).toBe(
@@ -57,7 +65,7 @@ test('Accept and pay credits the worker and opens the next proof', async () => {
   await createTaskInReview(worker, { payPaise: 40_000 });
   await startStaffApp(`/staff/proofs/${task.id}`);
 
-  await press('Accept and pay');
+  await pressControl('Accept and pay');
   await findText('₹400');
 
   expect(await readById('wallets', worker.id)).toMatchObject({
@@ -96,7 +104,7 @@ test('Call worker opens the dialer', async () => {
   const task = await createTaskInReview(await createApprovedWorker({ phone: '9876543210' }));
   await startStaffApp(`/staff/proofs/${task.id}`);
 
-  await press('Call worker');
+  await pressControl('Call worker');
 
   expect(device.openedUrls).toEqual(['tel:+919876543210']);
 });

@@ -1,5 +1,5 @@
 import { createReviewer } from '@/test/support';
-import { press, startApp } from '@/test/support/app';
+import { pressControl, startApp } from '@/test/support/app';
 
 /** Starts the app at `url`, and resolves to the reviewer who is signed in. */
 export async function startStaffApp(url = '/') {
@@ -10,7 +10,7 @@ export async function startStaffApp(url = '/') {
 
 /** Opens the reason sheet of an action, selects a preset and confirms. */
 export async function submitReason(actionLabel: string, reason: string, confirmLabel: string) {
-  await press(actionLabel);
-  await press(reason, 'radio');
-  await press(confirmLabel);
+  await pressControl(actionLabel);
+  await pressControl(reason, 'radio');
+  await pressControl(confirmLabel);
 }

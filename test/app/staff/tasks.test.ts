@@ -15,13 +15,14 @@ import {
   findRole,
   findText,
   loseNextResponse,
-  press,
+  pressControl,
   setUpApp,
   waitForScreen,
   waitForTextRemoval,
 } from '@/test/support/app';
 
 import { findDetail, findErrorTexts, getMatchingTexts } from '../screen-helpers';
+
 import { postTask } from './new-task-flows';
 import { startStaffApp, submitReason } from './staff-flows';
 
@@ -46,8 +47,8 @@ describe('the list', () => {
     ['Open', 'Pune', ['₹200']],
     ['Expired', 'Delhi NCR', ['No tasks match these filters.']],
   ])('filtered by %s and %s shows %j', async (status, city, expected) => {
-    await press(status, 'radio');
-    await press(city, 'radio');
+    await pressControl(status, 'radio');
+    await pressControl(city, 'radio');
 
     await waitForScreen(() => expect(getMatchingTexts(/^₹|^No tasks/)).toEqual(expected));
   });
@@ -126,8 +127,8 @@ test('Duplicate posts a new task with the same description', async () => {
   );
   await startStaffApp(`/staff/tasks/${id}`);
 
-  await press('Duplicate');
-  await press('Continue');
+  await pressControl('Duplicate');
+  await pressControl('Continue');
   await findText('Step 2 of 3');
   const duplicate = await postTask();
 
@@ -150,9 +151,9 @@ describe('Adjust balance', () => {
     const task = await addBalance(worker, 15_000);
     await addBalance(worker, 50_000);
     await startStaffApp(`/staff/tasks/${task.id}`);
-    await press('Adjust balance');
+    await pressControl('Adjust balance');
     await enterText('Amount to add', amount);
-    await press('Waited past the estimate', 'radio');
+    await pressControl('Waited past the estimate', 'radio');
     return worker;
   }
 
@@ -165,8 +166,8 @@ describe('Adjust balance', () => {
   test('credits the worker and returns to the task', async () => {
     const worker = await enterAdjustment('40');
 
-    await press('Add to wallet');
-    await press('OK');
+    await pressControl('Add to wallet');
+    await pressControl('OK');
     await findRole('heading', 'Timeline');
 
     expect(await readById('wallets', worker.id)).toMatchObject({ balancePaise: 69_000 });
@@ -176,7 +177,7 @@ describe('Adjust balance', () => {
     await enterAdjustment('40');
     loseNextResponse('adjustBalance');
 
-    await press('Add to wallet');
+    await pressControl('Add to wallet');
 
     expect(await findRole('heading', '₹40 added')).toBeOnTheScreen();
   });
@@ -184,7 +185,7 @@ describe('Adjust balance', () => {
   test('refuses an amount over the limit', async () => {
     await enterAdjustment('10,001');
 
-    await press('Add to wallet');
+    await pressControl('Add to wallet');
 
     expect(await findErrorTexts()).toEqual(['Extra pay for one task can total up to ₹10,000.']);
   });

@@ -13,11 +13,12 @@ import {
   failNextRequest,
   findRole,
   findText,
-  press,
+  pressControl,
   setUpApp,
 } from '@/test/support/app';
 
 import { findDetail, findErrorTexts, NETWORK_ERROR_TEXT } from '../screen-helpers';
+
 import { startStaffApp } from './staff-flows';
 
 setUpApp();
@@ -43,10 +44,10 @@ test('a reply closes the ticket and opens the next one with an empty reply', asy
   const ticket = await createWorkerTicket('Where is my pay?');
   await createWorkerTicket('Can I change my city?');
   await startStaffApp('/staff/tickets');
-  await press('Where is my pay?');
+  await pressControl('Where is my pay?');
   await enterText('Your reply', 'It is in your wallet.');
 
-  await press('Reply and close');
+  await pressControl('Reply and close');
   await findText('Can I change my city?');
 
   expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('');
@@ -60,7 +61,7 @@ test('a ticket cannot be closed without a reply', async () => {
   const ticket = await createWorkerTicket('Where is my pay?');
   await startStaffApp(`/staff/tickets/${ticket.id}`);
 
-  await press('Reply and close');
+  await pressControl('Reply and close');
 
   expect(await findErrorTexts()).toEqual(['Fill this in.']);
 });
@@ -71,7 +72,7 @@ test('a reply that fails to send is kept', async () => {
   await enterText('Your reply', 'It is in your wallet.');
   failNextRequest('closeTicket');
 
-  await press('Reply and close');
+  await pressControl('Reply and close');
 
   expect(await findErrorTexts()).toEqual([NETWORK_ERROR_TEXT]);
   expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('It is in your wallet.');
@@ -94,12 +95,12 @@ test('a worker who left a task can be paid from the ticket that the server opene
   const task = await createActiveTask(worker, { doneStepCount: 2 });
   await worker.api.skipTask({ taskId: task.id, reason: 'unsafe', at: new Date().toISOString() });
   await startStaffApp('/staff/tickets');
-  await press(/^A task was left after work had started/);
+  await pressControl(/^A task was left after work had started/);
 
-  await press('Adjust balance');
+  await pressControl('Adjust balance');
   await enterText('Amount to add', '60');
-  await press('Dispute settled', 'radio');
-  await press('Add to wallet');
+  await pressControl('Dispute settled', 'radio');
+  await pressControl('Add to wallet');
   await findRole('heading', '₹60 added');
 
   expect(await readCollection('ledgerEntries')).toMatchObject([

@@ -5,7 +5,7 @@ import {
   device,
   enterText,
   findText,
-  press,
+  pressControl,
   restartApp,
   setUpApp,
   waitForTextRemoval,
@@ -18,6 +18,7 @@ import {
   findErrorTexts,
   getMatchingTexts,
 } from '../screen-helpers';
+
 import { startStaffApp, submitReason } from './staff-flows';
 
 setUpApp();
@@ -37,15 +38,15 @@ async function openWithdrawal() {
 }
 
 async function copyField(label) {
-  await press(`Copy ${label}`);
+  await pressControl(`Copy ${label}`);
   return device.clipboardText;
 }
 
 async function recordPayment(reference) {
-  await press('Lock and show details');
-  await press('Mark as paid');
+  await pressControl('Lock and show details');
+  await pressControl('Mark as paid');
   await enterText('Bank reference', reference);
-  await press('Record payment');
+  await pressControl('Record payment');
 }
 
 test('the queue lists the open withdrawals oldest first and marks a locked one', async () => {
@@ -65,7 +66,7 @@ test('the payout details appear only after the lock is taken', async () => {
   await findText('₹1,250.50');
   expect(screen.queryByText('ravi@okbank')).not.toBeOnTheScreen();
 
-  await press('Lock and show details');
+  await pressControl('Lock and show details');
 
   expect(await findDetail('UPI ID')).toBe('ravi@okbank');
   expect(getMatchingTexts(/was changed|may have paid/)).toEqual([]);
@@ -80,7 +81,7 @@ describe('to a bank account that was added after approval', () => {
     await worker.api.savePayoutMethod({ ...BANK_DETAILS, holderName: 'Sunita Devi' });
     const withdrawalId = await createWithdrawal(worker, 125_050);
     await startStaffApp(`/staff/withdrawals/${withdrawalId}`);
-    await press('Lock and show details');
+    await pressControl('Lock and show details');
     return withdrawalId;
   }
 
@@ -127,7 +128,7 @@ test('a malformed bank reference is refused', async () => {
 
 test('recording a failure returns the amount to the wallet', async () => {
   const { worker } = await openWithdrawal();
-  await press('Lock and show details');
+  await pressControl('Lock and show details');
 
   await submitReason('Mark as failed', 'Account is in another name', 'Record failure');
   await findText('No withdrawals are waiting.');
@@ -140,12 +141,12 @@ test('recording a failure returns the amount to the wallet', async () => {
 
 test('after a restart, the holder of the lock gets the details with a warning', async () => {
   await openWithdrawal();
-  await press('Lock and show details');
+  await pressControl('Lock and show details');
   await findText('ravi@okbank');
 
   await restartApp({ url: '/staff/withdrawals' });
-  await press('₹1,250.50');
-  await press('Show transfer details');
+  await pressControl('₹1,250.50');
+  await pressControl('Show transfer details');
 
   expect(await findText(/^You locked this on .* may have paid it/)).toBeOnTheScreen();
   expect(await findDetail('UPI ID')).toBe('ravi@okbank');
@@ -155,7 +156,7 @@ test('the lock of another reviewer shows their number and no details', async () 
   const { withdrawalId } = await openWithdrawal();
   await lockAsOtherReviewer(withdrawalId);
 
-  await press('See who locked it');
+  await pressControl('See who locked it');
 
   expect(await findText(/has locked this withdrawal/)).toHaveTextContent(/^\+91 98123 45678/);
   expect(screen.queryByText('ravi@okbank')).not.toBeOnTheScreen();
@@ -166,20 +167,20 @@ test('after an unlock, the details need a check of the bank statement', async ()
   await lockAsOtherReviewer(withdrawalId);
   await submitReason('Unlock', 'Reviewer is not available', 'Unlock withdrawal');
 
-  await press('Lock and show details');
+  await pressControl('Lock and show details');
 
   expect(await findText(/held this before/)).toHaveTextContent(
     /^\+91 98123 45678 .* Reviewer is not available$/,
   );
   expect(screen.queryByText('ravi@okbank')).not.toBeOnTheScreen();
-  await press('The statement shows no transfer');
+  await pressControl('The statement shows no transfer');
   expect(await findDetail('UPI ID')).toBe('ravi@okbank');
 });
 
 test('the details disappear when another reviewer removes the lock', async () => {
   const otherReviewer = await createReviewer();
   const { withdrawalId, reviewer } = await openWithdrawal();
-  await press('Lock and show details');
+  await pressControl('Lock and show details');
   await findText('ravi@okbank');
 
   await otherReviewer.api.unlockWithdrawal({
@@ -196,8 +197,8 @@ test('a paid withdrawal that the bank returns is marked as failed and reversed',
   const worker = await createApprovedWorker();
   await createWithdrawal(worker, 20_000, 'paid');
   await startStaffApp('/staff/withdrawals');
-  await press('Paid', 'radio');
-  await press('₹200');
+  await pressControl('Paid', 'radio');
+  await pressControl('₹200');
 
   await submitReason('Mark as failed', 'The bank returned the money', 'Record failure');
   await waitForTextRemoval('Mark as failed');

@@ -9,18 +9,26 @@ import {
   readById,
   runScheduledJob,
 } from '@/test/support';
-import { enterText, findRole, findText, press, setUpApp, waitForScreen } from '@/test/support/app';
+import {
+  enterText,
+  findRole,
+  findText,
+  pressControl,
+  setUpApp,
+  waitForScreen,
+} from '@/test/support/app';
 
 import { createWithdrawal, findDetail, findErrorTexts } from '../screen-helpers';
+
 import { startStaffApp, submitReason } from './staff-flows';
 
 setUpApp();
 
 async function searchWorker(phone) {
   await startStaffApp();
-  await press('Find a worker');
+  await pressControl('Find a worker');
   await enterText('Mobile number', phone);
-  await press('Search');
+  await pressControl('Search');
 }
 
 test('a pasted number opens the worker with their status, wallet and recent tasks', async () => {

@@ -16,7 +16,7 @@ import {
 import {
   findRole,
   findText,
-  press,
+  pressControl,
   setUpApp,
   startApp,
   waitForTextRemoval,
@@ -45,7 +45,7 @@ function storeEntries(workerId, entryCount) {
   return Promise.all(entries.map((entry) => getRef('ledgerEntries', entry.id).create(entry)));
 }
 
-test('an empty wallet says how to earn', async () => {
+test('an empty wallet shows the empty state', async () => {
   await openWallet(await createApprovedWorker());
 
   expect(await findText('Complete a task, and your pay will appear here.')).toBeOnTheScreen();
@@ -106,7 +106,7 @@ test('the ledger loads 20 entries, and Show more loads the rest', async () => {
   const getRowCount = () => screen.UNSAFE_getByType(FlatList).props.data.length;
   expect(getRowCount()).toBe(20);
 
-  await press('Show more');
+  await pressControl('Show more');
   await waitForTextRemoval('Show more');
 
   expect(getRowCount()).toBe(25);
@@ -117,7 +117,7 @@ test('an earning opens its task', async () => {
   await addBalance(worker, 15_000);
   await openWallet(worker);
 
-  await press('+₹150');
+  await pressControl('+₹150');
 
   expect(await findRole('heading', 'You earned ₹150')).toBeOnTheScreen();
   expect(screen.getByText('Sharma Store, Paharganj')).toBeOnTheScreen();
@@ -130,7 +130,7 @@ test.each(['Withdrawal', 'Withdrawal returned'])(
     const withdrawalId = await createWithdrawal(worker, 20_000, 'failed');
     await openWallet(worker);
 
-    await press(title);
+    await pressControl(title);
 
     expect(await findDetail('Transfer remark')).toBe(withdrawalId);
     expect(await findDetail('Reason')).toBe('Account closed');
@@ -150,7 +150,7 @@ test('an adjustment for a task that the worker left shows its reason and opens a
   });
   await openWallet(worker);
 
-  await press(/^Dispute settled/);
+  await pressControl(/Dispute settled/);
 
   expect(
     await findText('You left this task, so its details are no longer shown.'),

@@ -15,7 +15,7 @@ import {
   findText,
   holdNextRequest,
   loseNextResponse,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setUpApp,
@@ -31,15 +31,15 @@ async function openWithdrawForm(balancePaise) {
   await addBalance(worker, balancePaise);
   await payoutGateway.configure({ outcome: 'processing' });
   await startApp({ user: worker, url: '/wallet' });
-  await press('Withdraw');
+  await pressControl('Withdraw');
   await findText('ravi@okbank');
   return worker;
 }
 
 async function confirmAmount(amount) {
   await enterText('Amount', amount);
-  await press('Continue');
-  await press('Confirm');
+  await pressControl('Continue');
+  await pressControl('Confirm');
 }
 
 test.each([
@@ -48,10 +48,10 @@ test.each([
 ])('Withdraw all of %d paise withdraws %s', async (balancePaise, amountText, amountPaise) => {
   await openWithdrawForm(balancePaise);
 
-  await press('Withdraw all');
-  await press('Continue');
+  await pressControl('Withdraw all');
+  await pressControl('Continue');
   await findRole('heading', `Withdraw ${amountText}?`);
-  await press('Confirm');
+  await pressControl('Confirm');
   await findRole('heading', `${amountText} is on its way`);
 
   expect(await readCollection('withdrawals')).toMatchObject([{ amountPaise }]);
@@ -61,7 +61,7 @@ test('an amount above the balance is refused before the confirmation', async () 
   await openWithdrawForm(50_000);
   await enterText('Amount', '500.01');
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await findErrorTexts()).toEqual(['This is more than your balance.']);
   expect(screen.queryByRole('button', { name: 'Confirm' })).not.toBeOnTheScreen();
@@ -98,7 +98,7 @@ test('the wallet tracks an open withdrawal instead of offering another', async (
   await openWithdrawForm(50_000);
   await confirmAmount('200');
 
-  await press('Back to wallet');
+  await pressControl('Back to wallet');
   await findRole('button', 'Track your withdrawal');
 
   expect(await findDetail('Balance')).toBe('₹300');
@@ -129,8 +129,8 @@ test('the ledger loads without Retry when the network returns', async () => {
 
 test('losing the network disables Confirm', async () => {
   await openWithdrawForm(50_000);
-  await press('Withdraw all');
-  await press('Continue');
+  await pressControl('Withdraw all');
+  await pressControl('Continue');
 
   await setAirplaneMode(true);
 
@@ -152,7 +152,7 @@ test('the confirmation cannot be closed during its request', async () => {
   await confirmAmount('200');
   await findRole('button', 'Confirm', { busy: true });
 
-  await press('Close');
+  await pressControl('Close');
   request.release();
 
   expect(await findRole('heading', '₹200 is on its way')).toBeOnTheScreen();
@@ -166,7 +166,7 @@ test('a retry after a lost response opens the paid withdrawal and makes no secon
   await findRole('alert', NETWORK_ERROR_TEXT);
   await waitForTriggers();
 
-  await press('Confirm');
+  await pressControl('Confirm');
   await findRole('heading', '₹200 paid');
 
   expect(await readCollection('withdrawals')).toHaveLength(1);

@@ -13,7 +13,7 @@ import {
   holdTimers,
   leaveTask,
   loseNextResponse,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setFirestoreConnected,
@@ -35,7 +35,7 @@ describe('checklist', () => {
   test('a tick advances to the next step and starts the task', async () => {
     const { task } = await startOnActiveTask({ type: 'queue' });
 
-    await press('Arrived');
+    await pressControl('Arrived');
     await findRole('heading', 'Join the queue');
     await waitForTextRemoval(/Not sent yet/);
 
@@ -47,7 +47,7 @@ describe('checklist', () => {
     await startOnActiveTask();
     holdTimers(400);
 
-    await press('Arrived');
+    await pressControl('Arrived');
     await findText('Step 2 of 5');
     await waitForTextRemoval(/Not sent yet/);
 
@@ -60,7 +60,7 @@ describe('checklist', () => {
     await startOnActiveTask();
     await setFirestoreConnected(false);
 
-    await press('Arrived');
+    await pressControl('Arrived');
     await findText('Step 2 of 5');
     await waitForTextRemoval(/Not sent yet/);
 
@@ -70,12 +70,12 @@ describe('checklist', () => {
   test('ticks made with no network are marked as unsent, also after a restart', async () => {
     await startOnActiveTask();
     await setAirplaneMode(true);
-    await press('Arrived');
-    await press('Done');
+    await pressControl('Arrived');
+    await pressControl('Done');
     await findText('Step 3 of 5');
 
     await restartApp();
-    await press('Continue task');
+    await pressControl('Continue task');
 
     expect(await findText('Step 3 of 5')).toBeOnTheScreen();
     expect(screen.getAllByText(/Not sent yet/)).toHaveLength(2);
@@ -85,8 +85,8 @@ describe('checklist', () => {
     const { task } = await startOnActiveTask();
     loseNextResponse('completeStep');
 
-    await press('Arrived');
-    await press('Done');
+    await pressControl('Arrived');
+    await pressControl('Done');
     await findText('Step 3 of 5');
     await waitForTextRemoval(/Not sent yet/);
 
@@ -99,7 +99,7 @@ describe('checklist', () => {
     await startOnActiveTask();
     await waitForScreen(() => expect(device.wakeLockCount).toBe(1));
 
-    await press('Back');
+    await pressControl('Back');
 
     await waitForScreen(() => expect(device.wakeLockCount).toBe(0));
   });
@@ -109,7 +109,7 @@ describe('directions and calls', () => {
   test('a label with &, # and Devanagari reaches the maps app intact', async () => {
     await startOnActiveTask({ pickup: { lat: 28.65, lng: 77.21, label: 'A&B #4, चौक' } });
 
-    await press('Directions');
+    await pressControl('Directions');
 
     expect(device.openedUrls).toEqual([
       'geo:28.65,77.21?q=28.65,77.21(A%26B%20%234%2C%20%E0%A4%9A%E0%A5%8C%E0%A4%95)',
@@ -119,16 +119,16 @@ describe('directions and calls', () => {
   test('after the pickup, Directions opens the drop point', async () => {
     await startOnActiveTask({ doneStepCount: 2, drop: { lat: 28.66, lng: 77.22, label: 'Gate' } });
 
-    await press('Directions');
+    await pressControl('Directions');
 
     expect(device.openedUrls).toEqual(['geo:28.66,77.22?q=28.66,77.22(Gate)']);
   });
 
-  test('a phone with no maps app says so', async () => {
+  test('a phone with no maps app shows a toast', async () => {
     jest.spyOn(deviceServices.links, 'openUrl').mockRejectedValue(new Error('no activity found'));
     await startOnActiveTask();
 
-    await press('Directions');
+    await pressControl('Directions');
 
     expect(await findText('No app on this phone can open that.')).toBeOnTheScreen();
   });
@@ -136,7 +136,7 @@ describe('directions and calls', () => {
   test('Call recipient opens the dialer', async () => {
     await startOnActiveTask({ recipientPhone: '9876543210' });
 
-    await press('Call recipient');
+    await pressControl('Call recipient');
 
     expect(device.openedUrls).toEqual(['tel:+919876543210']);
   });
@@ -153,8 +153,8 @@ describe('Safety', () => {
     await startOnActiveTask();
     await setAirplaneMode(true);
 
-    await press('Safety');
-    await press('Call 112');
+    await pressControl('Safety');
+    await pressControl('Call 112');
 
     expect(device.openedUrls).toEqual(['tel:112']);
   });
@@ -162,10 +162,10 @@ describe('Safety', () => {
   test('Support sends a message with the task attached', async () => {
     const { task } = await startOnActiveTask();
 
-    await press('Safety');
-    await press('Support');
+    await pressControl('Safety');
+    await pressControl('Support');
     await enterText('Your message', 'The lane is blocked');
-    await press('Send');
+    await pressControl('Send');
     await findText('Message sent');
 
     expect(await readCollection('supportTickets')).toMatchObject([
@@ -176,11 +176,11 @@ describe('Safety', () => {
   test('leaving after the pickup warns about the item and opens a ticket', async () => {
     await startOnActiveTask({ doneStepCount: 2 });
 
-    await press('Safety');
-    await press('Leave this task');
+    await pressControl('Safety');
+    await pressControl('Leave this task');
     await findText(/carrying the customer’s item/);
-    await press('Another reason', 'radio');
-    await press('Leave task');
+    await pressControl('Another reason', 'radio');
+    await pressControl('Leave task');
     await waitForEmptyOutbox();
 
     expect(await readCollection('supportTickets')).toMatchObject([{ topic: 'skip_after_action' }]);
@@ -189,10 +189,10 @@ describe('Safety', () => {
   test('leaving works with no network, and the task reopens with no ticks on reconnect', async () => {
     const { task } = await startOnActiveTask();
     await setAirplaneMode(true);
-    await press('Arrived');
+    await pressControl('Arrived');
 
     await leaveTask('Feels unsafe');
-    await findText('Saved on this phone, waiting to be sent: 2');
+    await findText('Updates waiting to be sent: 2');
 
     expect(screen.queryByText('Continue task')).toBeNull();
     await setAirplaneMode(false);
@@ -218,7 +218,7 @@ describe('cancellation', () => {
   test('does not close a support message that is being written', async () => {
     const reviewer = await createReviewer();
     const { task } = await startOnActiveTask();
-    await press('Support');
+    await pressControl('Support');
     await enterText('Your message', 'Nobody is here');
 
     await reviewer.api.cancelTask({ taskId: task.id, reason: 'customer_cancelled' });
@@ -234,7 +234,7 @@ describe('cancellation', () => {
     await reviewer.api.cancelTask({ taskId: task.id, reason: 'customer_cancelled' });
     await completeDeliverySteps();
     await takeProofPhoto();
-    await findText('Saved on this phone, waiting to be sent: 5');
+    await findText('Updates waiting to be sent: 5');
 
     await setAirplaneMode(false);
     await waitForEmptyOutbox();

@@ -15,7 +15,7 @@ import {
   getRequestCount,
   holdNextRequest,
   loseNextResponse,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setDeviceSettings,
@@ -121,11 +121,11 @@ test('a saved code that proves wrong is reported on Home, and can be corrected',
   await setAirplaneMode(true);
   await enterProofCode('111111');
   await findText(SAVED_TEXT);
-  await press('Back');
+  await pressControl('Back');
 
   await setAirplaneMode(false);
   await findText('Wrong code. Tries left: 2');
-  await press('Continue task');
+  await pressControl('Continue task');
   await enterProofCode(PROOF_CODE);
 
   expect(await findText('You earned ₹150')).toBeOnTheScreen();
@@ -145,7 +145,7 @@ test('a suspended worker can finish the task in hand', async () => {
   await createTaskAwaitingProof(worker, { proofType: 'code' });
   await startApp({ user: worker });
 
-  await press('Continue task');
+  await pressControl('Continue task');
   await enterProofCode(PROOF_CODE);
 
   expect(await findText('You earned ₹150')).toBeOnTheScreen();

@@ -13,7 +13,7 @@ import {
   findRole,
   findText,
   getTexts,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setFirestoreConnected,
@@ -38,8 +38,8 @@ describe('Task history', () => {
   test('opens from Profile, with an empty state', async () => {
     await startApp({ user: await createApprovedWorker() });
 
-    await press('Profile', 'tab');
-    await press('Task history');
+    await pressControl('Profile', 'tab');
+    await pressControl('Task history');
 
     expect(await findText('Tasks that you take will appear here.')).toBeOnTheScreen();
   });
@@ -58,8 +58,8 @@ describe('Task history', () => {
 
     expect(getTaskRows().map((row) => getTexts(row).slice(1))).toEqual([
       [expect.stringMatching(/^In review · /), '₹400'],
-      [expect.stringMatching(/^Cancelled · The shop has moved · /), '₹300'],
-      [expect.stringMatching(/^Rejected · Photo is not clear · /), '₹200'],
+      [expect.stringMatching(/^Cancelled · /), 'The shop has moved', '₹300'],
+      [expect.stringMatching(/^Rejected · /), 'Photo is not clear', '₹200'],
       [expect.stringMatching(/^Completed · /), '₹100'],
     ]);
   });
@@ -69,16 +69,16 @@ describe('Task history', () => {
     await createActiveTask(worker);
     await startApp({ user: worker, url: '/tasks/history' });
 
-    await press('Sharma Store, Paharganj');
+    await pressControl('Sharma Store, Paharganj');
 
     expect(await findRole('heading', 'Active task')).toBeOnTheScreen();
   });
 
   test('with a network but no server response shows an error after 10 s', async () => {
     await startApp({ user: await createApprovedWorker() });
-    await press('Profile', 'tab');
+    await pressControl('Profile', 'tab');
     await setFirestoreConnected(false);
-    await press('Task history');
+    await pressControl('Task history');
     await findRole('progressbar', 'Loading');
 
     advanceTime(10_000);
@@ -90,9 +90,9 @@ describe('Task history', () => {
     const worker = await createApprovedWorker();
     await addBalance(worker, 10_000);
     await startApp({ user: worker });
-    await press('Profile', 'tab');
+    await pressControl('Profile', 'tab');
     await setAirplaneMode(true);
-    await press('Task history');
+    await pressControl('Task history');
     await findText('Could not connect. Check your internet and try again.');
 
     await setAirplaneMode(false);
@@ -107,7 +107,7 @@ describe('outcome', () => {
     const reviewer = await createReviewer();
     const task = await createTaskInReview(worker);
     await startApp({ user: worker });
-    await press('View details');
+    await pressControl('View details');
     await findText('The photo has no location');
 
     await reviewer.api.reviewProof({ taskId: task.id, decision: 'approve' });
@@ -120,11 +120,11 @@ describe('outcome', () => {
     await createRejectedTask(worker);
     await startApp({ user: worker });
 
-    await press('View details');
+    await pressControl('View details');
     await findRole('heading', 'Proof not accepted');
 
     expect(screen.getByText('Reason: Photo is not clear')).toBeOnTheScreen();
-    await press('Support');
+    await pressControl('Support');
     expect(await findText('Your task is attached to this message.')).toBeOnTheScreen();
   });
 
@@ -140,7 +140,7 @@ describe('outcome', () => {
     const worker = await createOnlineWorker();
     await addBalance(worker, 10_000);
     await startApp({ user: worker });
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     await restartApp();
     await findText('No tasks near you right now.');
@@ -153,7 +153,7 @@ describe('outcome', () => {
     const reviewer = await createReviewer();
     const task = await createTaskInReview(worker);
     await startApp({ user: worker });
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     await reviewer.api.reviewProof({ taskId: task.id, decision: 'approve' });
 

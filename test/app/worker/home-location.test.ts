@@ -21,7 +21,7 @@ import {
   holdNextRequest,
   moveDevice,
   moveToBackground,
-  press,
+  pressControl,
   returnToForeground,
   setAirplaneMode,
   setDeviceSettings,
@@ -67,7 +67,7 @@ describe('the toggle', () => {
     moveDevice({ lat: 28.65049, lng: 77.20051 });
     await startApp({ user: worker });
 
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
 
     expect(await waitForLatitude(worker, 28.65)).toMatchObject({ lng: 77.201 });
     expect(await findText('You are online')).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('the toggle', () => {
   test('a location request that never resolves times out, and the worker stays offline', async () => {
     const getPosition = stallPositionRequests();
     await startApp({ user: await createApprovedWorker() });
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
     await waitForScreen(() => expect(getPosition).toHaveBeenCalled());
 
     advanceTime(15_000);
@@ -85,18 +85,18 @@ describe('the toggle', () => {
     expect(screen.getByRole('switch', { name: 'Online', checked: false })).toBeEnabled();
   });
 
-  test('a worker who was set offline as idle is told so, until they go online', async () => {
+  test('a worker who was set offline as idle sees the idle notice until they go online', async () => {
     await startTracking();
 
     await setIdleWorkersOffline();
 
     expect(await findText(IDLE_TEXT)).toBeOnTheScreen();
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
     await findText('You are online');
     expect(screen.queryByText(IDLE_TEXT)).toBeNull();
   });
 
-  test('a worker who was set offline while the app was closed is told so, and is not tracked', async () => {
+  test('a worker who was set offline while the app was closed sees the idle notice, and is not tracked', async () => {
     const worker = await startTracking();
     await stopApp();
     await setIdleWorkersOffline();
@@ -167,7 +167,7 @@ describe('tracking', () => {
 
   test('an offline worker’s position is neither requested nor stored', async () => {
     const worker = await startTracking();
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
     await findRole('switch', 'Online', { checked: false, busy: false });
     const getPosition = jest.spyOn(deviceServices.location, 'getPosition');
 
@@ -220,7 +220,7 @@ describe('location access', () => {
     await findText(/We need your location/);
     expect(getDeviceSettings().locationPermission).toBe('undetermined');
 
-    await press('Allow location');
+    await pressControl('Allow location');
     await waitForTextRemoval(/We need your location/);
 
     expect(screen.getByRole('switch', { name: 'Online' })).toBeEnabled();
@@ -229,7 +229,7 @@ describe('location access', () => {
   test('a permission that is granted in the settings is noticed on return', async () => {
     setDeviceSettings({ locationPermission: 'denied' });
     await startApp({ user: await createApprovedWorker() });
-    await press('Open settings');
+    await pressControl('Open settings');
 
     moveToBackground();
     setDeviceSettings({ locationPermission: 'granted' });
@@ -244,7 +244,7 @@ describe('location access', () => {
     jest.spyOn(deviceServices.location, 'requestPermission').mockResolvedValue('granted');
     await startApp({ user: await createApprovedWorker() });
 
-    await press('Open settings');
+    await pressControl('Open settings');
     await findRole('switch', 'Online', { disabled: false });
 
     expect(device.openedSettings).toEqual([]);
@@ -255,7 +255,7 @@ describe('location access', () => {
     await startApp({ user: await createApprovedWorker() });
     await findText(/Your location is only approximate/);
 
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
 
     expect(await findRole('switch', 'Online', { checked: true, busy: false })).toBeEnabled();
   });
@@ -264,14 +264,14 @@ describe('location access', () => {
     setDeviceSettings({ isLocationEnabled: false });
     await startApp({ user: await createApprovedWorker() });
 
-    await press('Open settings');
+    await pressControl('Open settings');
 
     expect(screen.getByText(/location is switched off/)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Online' })).toBeDisabled();
     expect(device.openedSettings).toEqual(['location']);
   });
 
-  test('an online worker who switches location off is told, and can still go offline', async () => {
+  test('an online worker who switches location off sees a notice, and can still go offline', async () => {
     await startTracking();
 
     setDeviceSettings({ isLocationEnabled: false });

@@ -18,7 +18,7 @@ import {
   findText,
   getTexts,
   moveToBackground,
-  press,
+  pressControl,
   returnToForeground,
   setAirplaneMode,
   setFirestoreConnected,
@@ -137,7 +137,7 @@ test('with no network, the offers stay under the banner and the toggle is disabl
 test('going offline hides the offers', async () => {
   await startWithOffers({});
 
-  await press('Online', 'switch');
+  await pressControl('Online', 'switch');
 
   expect(await findText('Go online to see tasks near you.')).toBeOnTheScreen();
   expect(screen.queryByText('₹150')).toBeNull();

@@ -11,7 +11,7 @@ import {
   getTexts,
   moveDevice,
   moveToBackground,
-  press,
+  pressControl,
   restartApp,
   returnToForeground,
   setDeviceSettings,
@@ -28,7 +28,7 @@ describe('camera', () => {
   test('is the live back camera, with no gallery', async () => {
     await startOnProofStep('photo');
 
-    await press('Open camera');
+    await pressControl('Open camera');
 
     expect(await screen.findByTestId('back-camera')).toBeOnTheScreen();
     expect(screen.queryByText('Gallery')).toBeNull();
@@ -38,8 +38,8 @@ describe('camera', () => {
     setDeviceSettings({ cameraPermission: 'denied' });
     await startOnProofStep('photo');
 
-    await press('Open camera');
-    await press('Open settings');
+    await pressControl('Open camera');
+    await pressControl('Open settings');
 
     expect(screen.queryByText('Take photo')).toBeNull();
     expect(device.openedSettings).toEqual(['app']);
@@ -48,8 +48,8 @@ describe('camera', () => {
   test('a permission that is granted in the settings is noticed on return', async () => {
     setDeviceSettings({ cameraPermission: 'denied' });
     await startOnProofStep('photo');
-    await press('Open camera');
-    await press('Open settings');
+    await pressControl('Open camera');
+    await pressControl('Open settings');
 
     moveToBackground();
     setDeviceSettings({ cameraPermission: 'granted' });
@@ -62,10 +62,10 @@ describe('camera', () => {
   test('Retake replaces the photo and its position', async () => {
     const { task } = await startOnProofStep('photo');
     moveDevice(task.pickup);
-    await press('Open camera');
-    await press('Take photo');
+    await pressControl('Open camera');
+    await pressControl('Take photo');
 
-    await press('Retake');
+    await pressControl('Retake');
     device.cacheFiles.clear();
     moveDevice(getTaskPoint(task, 'drop'));
     await takePhoto();
@@ -79,7 +79,7 @@ describe('camera', () => {
     await takeProofPhoto();
     await findRole('alert', 'Something went wrong. Try again.');
 
-    await press('Use photo');
+    await pressControl('Use photo');
 
     expect(await findText('You earned ₹150')).toBeOnTheScreen();
   });
@@ -147,17 +147,25 @@ describe('Can’t finish', () => {
     await startOnActiveTask();
     expect(screen.queryByText('Can’t finish')).toBeNull();
 
-    await press('Arrived');
+    await pressControl('Arrived');
 
     expect(await findRole('button', 'Can’t finish')).toBeOnTheScreen();
   });
 
-  test('needs a reason, and a photo task has none about a code', async () => {
+  test('needs a reason', async () => {
     await startOnActiveTask({ doneStepCount: 1 });
 
-    await press('Can’t finish');
+    await pressControl('Can’t finish');
 
     expect(await findRole('button', 'Add a photo')).toBeDisabled();
+  });
+
+  test('has no reason about a code on a photo task', async () => {
+    await startOnActiveTask({ doneStepCount: 1 });
+
+    await pressControl('Can’t finish');
+
+    await findRole('radio', 'Shop closed');
     expect(screen.getAllByRole('radio').flatMap((option) => getTexts(option))).toEqual([
       'Shop closed',
       'Recipient not there',
@@ -172,9 +180,9 @@ describe('Can’t finish', () => {
     async (proofType, reason, flag) => {
       const { task } = await startOnActiveTask({ proofType, doneStepCount: 1 });
 
-      await press('Can’t finish');
-      await press(reason, 'radio');
-      await press('Add a photo');
+      await pressControl('Can’t finish');
+      await pressControl(reason, 'radio');
+      await pressControl('Add a photo');
       await takePhoto();
 
       expect(await findText('Sent for review')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import {
   holdNextResponse,
   moveDevice,
   moveToBackground,
-  press,
+  pressControl,
   restartApp,
   returnToForeground,
   setAirplaneMode,
@@ -30,7 +30,7 @@ async function queuePhotoOffline() {
   await startOnProofStep('photo');
   await setAirplaneMode(true);
   await takeProofPhoto();
-  await findText('Saved on this phone, waiting to be sent: 1');
+  await findText('Updates waiting to be sent: 1');
 }
 
 test('a queued photo keeps the position and the time of its capture', async () => {
@@ -107,7 +107,7 @@ test('a queued photo whose file is lost is reported until a new photo replaces i
   await setAirplaneMode(false);
   await findText('A photo was not saved. Take it again.');
 
-  await press('Continue task');
+  await pressControl('Continue task');
   await takeProofPhoto();
   await waitForEmptyOutbox();
 

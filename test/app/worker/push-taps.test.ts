@@ -24,7 +24,7 @@ import {
 import {
   device,
   findRole,
-  press,
+  pressControl,
   setAirplaneMode,
   setUpApp,
   startApp,
@@ -106,7 +106,7 @@ describe.each([
   test(`shows "${name}" while the app runs`, async () => {
     const { worker, data } = await sendPush(event);
     await startApp({ user: worker });
-    await press('Profile', 'tab');
+    await pressControl('Profile', 'tab');
 
     tapPush(data);
 
@@ -133,7 +133,7 @@ describe('navigation after a tap', () => {
     await startApp();
     await findRole('button', 'Accept');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findRole('heading', 'Hello, Ravi Kumar')).toBeOnTheScreen();
   });
@@ -156,8 +156,8 @@ describe('navigation after a tap', () => {
   test('set_offline returns to the existing Home from a screen on top of it', async () => {
     const { worker, data } = await sendPush('set_offline');
     await startApp({ user: worker });
-    await press('Profile', 'tab');
-    await press('Task history');
+    await pressControl('Profile', 'tab');
+    await pressControl('Task history');
     await findRole('heading', 'Task history');
 
     tapPush(data);

@@ -16,7 +16,7 @@ import {
   findText,
   getDeviceSettings,
   moveToBackground,
-  press,
+  pressControl,
   returnToForeground,
   rotatePushToken,
   setDeviceSettings,
@@ -49,7 +49,7 @@ describe('permission and token', () => {
     const worker = await createApprovedWorker();
     await startApp({ user: worker });
 
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
 
     expect(await waitForPushToken(worker, 'push-token-1')).toBe(true);
     expect(await findText('We will notify you of new tasks.')).toBeOnTheScreen();
@@ -59,7 +59,7 @@ describe('permission and token', () => {
     const worker = await createPendingWorker();
     await startApp({ user: worker, url: '/review-status' });
 
-    await press('Notify me when it is done');
+    await pressControl('Notify me when it is done');
 
     expect(await waitForPushToken(worker, 'push-token-1')).toBe(true);
   });
@@ -70,7 +70,7 @@ describe('permission and token', () => {
     await createTask();
     await startApp({ user: worker });
 
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
 
     expect(await findRole('button', '₹150')).toBeOnTheScreen();
     expect(screen.getByText(KEEP_OPEN_TEXT)).toBeOnTheScreen();
@@ -125,9 +125,9 @@ describe('a stored token', () => {
   test('is kept when a sign-out times out and its write is sent later', async () => {
     const worker = await startWithToken();
     await setFirestoreConnected(false);
-    await press('Profile', 'tab');
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
     await findRole('button', 'Yes, sign out', { busy: true });
     advanceTime(15_000);
     await findRole('alert', /Could not connect/);

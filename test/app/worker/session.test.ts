@@ -19,7 +19,7 @@ import {
   findText,
   getRequestCount,
   holdNextRequest,
-  press,
+  pressControl,
   restartApp,
   setAirplaneMode,
   setUpApp,
@@ -44,9 +44,9 @@ async function readStoredText() {
 async function signOutWithUnsentStep() {
   const { worker, task } = await startOnActiveTask();
   const request = holdNextRequest('completeStep');
-  await press('Arrived');
+  await pressControl('Arrived');
   await waitForRequest('completeStep');
-  await press('Back');
+  await pressControl('Back');
   await signOut();
   request.fail();
   return { worker, task };
@@ -60,7 +60,7 @@ describe('start', () => {
     await findRole('heading', 'Hello, Ravi Kumar');
 
     await restartApp();
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
 
     expect(await findRole('switch', 'Online', { checked: true, busy: false })).toBeEnabled();
   });
@@ -75,7 +75,7 @@ describe('start', () => {
 
     expect(await findRole('heading', 'Hello, Ravi Kumar')).toBeOnTheScreen();
     expect(screen.getByText('No internet connection')).toBeOnTheScreen();
-    await press('Continue task');
+    await pressControl('Continue task');
     expect(await findText('Step 3 of 5')).toBeOnTheScreen();
   });
 
@@ -96,7 +96,7 @@ describe('start', () => {
     holdNextRequest('accounts:lookup');
 
     await restartApp();
-    await press('Continue task');
+    await pressControl('Continue task');
 
     expect(await findText('Step 1 of 5')).toBeOnTheScreen();
   });
@@ -161,7 +161,7 @@ describe('start', () => {
     await startApp();
     await findRole('heading', 'Something went wrong');
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await findRole('button', 'Send code')).toBeOnTheScreen();
   });
@@ -182,7 +182,7 @@ describe('sign-out', () => {
   test('deletes the profile and the task from the phone', async () => {
     const { worker } = await startOnActiveTask();
     await waitUntil(async () => (await readStoredText()).includes('Sharma Store'));
-    await press('Back');
+    await pressControl('Back');
 
     await signOut();
     await stopApp();
@@ -203,11 +203,11 @@ describe('sign-out', () => {
 
   test('is refused with no network', async () => {
     await startApp({ user: await createOnlineWorker() });
-    await press('Profile', 'tab');
+    await pressControl('Profile', 'tab');
     await setAirplaneMode(true);
 
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressControl('Sign out');
+    await pressControl('Yes, sign out');
 
     expect(await findRole('alert', /Could not connect/)).toBeOnTheScreen();
   });
@@ -215,11 +215,11 @@ describe('sign-out', () => {
   test('warns about unsent work', async () => {
     await startOnActiveTask();
     holdNextRequest('completeStep');
-    await press('Arrived');
-    await press('Back');
+    await pressControl('Arrived');
+    await pressControl('Back');
 
-    await press('Profile', 'tab');
-    await press('Sign out');
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
 
     expect(await findText(/Some of your work is not sent yet/)).toBeOnTheScreen();
   });
@@ -229,7 +229,7 @@ describe('sign-out', () => {
     await signOutWithUnsentStep();
 
     await signIn(nextWorker.phone);
-    await press('Online', 'switch');
+    await pressControl('Online', 'switch');
     await findText('No tasks near you right now.');
 
     expect(screen.getByRole('heading', { name: 'Hello, Meena Devi' })).toBeOnTheScreen();

@@ -17,7 +17,7 @@ import {
   getRequestCount,
   holdNextRequest,
   loseNextResponse,
-  press,
+  pressControl,
   requestCode,
   setAirplaneMode,
   setUpApp,
@@ -62,7 +62,7 @@ describe('Sign-in', () => {
     await startApp();
 
     await enterText('Mobile number', '5876543210');
-    await press('Send code');
+    await pressControl('Send code');
 
     expect(await findRole('alert', /It starts with 6, 7, 8 or 9/)).toBeOnTheScreen();
     expect(getRequestCount('requestOtp')).toBe(0);
@@ -72,8 +72,8 @@ describe('Sign-in', () => {
     await startApp();
 
     await enterText('Mobile number', '+91 ९८७६५ ४३२१०');
-    await press('हिं', 'radio');
-    await press('कोड भेजें');
+    await pressControl('हिं', 'radio');
+    await pressControl('कोड भेजें');
     await findText(/\+91 98765 43210/);
 
     expect(await getSmsMessages()).toMatchObject([{ phone: '9876543210', language: 'hi' }]);
@@ -83,11 +83,11 @@ describe('Sign-in', () => {
     await setGatewayFailure('sms.send');
     await startApp();
     await enterText('Mobile number', '9876543210');
-    await press('Send code');
+    await pressControl('Send code');
     await findRole('alert', 'We could not send the SMS. Try again.');
 
     await setGatewayFailure('sms.send', false);
-    await press('Send code');
+    await pressControl('Send code');
 
     expect(await findRole('heading', 'Enter the code')).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe('Sign-in', () => {
     await startApp();
 
     await enterText('Mobile number', '9876543210');
-    await press('Send code');
+    await pressControl('Send code');
 
     expect(await findRole('alert', NETWORK_ERROR_TEXT)).toBeOnTheScreen();
     expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('9876543210');
@@ -108,7 +108,7 @@ describe('Sign-in', () => {
     await startApp();
     loseNextResponse('requestOtp');
     await enterText('Mobile number', phone);
-    await press('Send code');
+    await pressControl('Send code');
     await findRole('alert', NETWORK_ERROR_TEXT);
 
     await signIn(phone);
@@ -120,8 +120,8 @@ describe('Sign-in', () => {
   test('support can be called before sign-in', async () => {
     await startApp();
 
-    await press('Help');
-    await press('Call us');
+    await pressControl('Help');
+    await pressControl('Call us');
 
     expect(device.openedUrls).toEqual(['tel:+911100000000']);
   });
@@ -139,7 +139,7 @@ describe('OTP', () => {
     await updateChallenge(worker.phone, { sentAt: new Date(Date.now() - 30_000) });
 
     advanceTime(30_000);
-    await press('Resend code');
+    await pressControl('Resend code');
 
     expect(await findRole('button', /^Resend code in (30|[12]\d) s$/)).toBeDisabled();
     expect(await getSmsMessages()).toHaveLength(2);
@@ -177,7 +177,7 @@ describe('OTP', () => {
     await startOnOtpScreen();
 
     await enterText('6-digit code', '123');
-    await press('Verify');
+    await pressControl('Verify');
 
     expect(await findRole('alert', 'Enter all 6 digits of the code.')).toBeOnTheScreen();
     expect(getRequestCount('verifyOtp')).toBe(0);
@@ -214,7 +214,7 @@ describe('OTP', () => {
       await enterText('6-digit code', code);
       await findRole('alert', NETWORK_ERROR_TEXT);
 
-      await press('Verify');
+      await pressControl('Verify');
 
       expect(await findRole('heading', 'Hello, Ravi Kumar')).toBeOnTheScreen();
     },

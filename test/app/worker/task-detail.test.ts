@@ -22,7 +22,7 @@ import {
   getTexts,
   holdNextRequest,
   loseNextResponse,
-  press,
+  pressControl,
   setAirplaneMode,
   setUpApp,
   startApp,
@@ -36,9 +36,9 @@ setUpApp();
 const UNAVAILABLE_TITLE = 'Task no longer available';
 
 async function skipTask(reason: string) {
-  await press('Skip');
-  await press(reason, 'radio');
-  await press('Skip task');
+  await pressControl('Skip');
+  await pressControl(reason, 'radio');
+  await pressControl('Skip task');
 }
 
 describe('content', () => {
@@ -62,7 +62,7 @@ describe('content', () => {
     expect(screen.queryByText(/Call recipient|43210/)).toBeNull();
   });
 
-  test('a buy and deliver task says that it is prepaid', async () => {
+  test('a buy and deliver task shows the prepaid notice', async () => {
     await startOnTaskDetail({ type: 'buy_deliver' });
 
     expect(screen.getByText(/Never spend your own money/)).toBeOnTheScreen();
@@ -74,7 +74,7 @@ describe('content', () => {
 
     await otherWorker.api.acceptTask({ taskId: task.id });
     await findRole('heading', UNAVAILABLE_TITLE);
-    await press('See other tasks');
+    await pressControl('See other tasks');
 
     expect(await findText('No tasks near you right now.')).toBeOnTheScreen();
   });
@@ -93,7 +93,7 @@ describe('Accept', () => {
     await startOnTaskDetail();
     const request = holdNextRequest('acceptTask');
 
-    await press('Accept');
+    await pressControl('Accept');
     fireEvent.press(await findRole('button', 'Accept', { busy: true }));
 
     expect(screen.getByRole('button', { name: 'Skip' })).toBeDisabled();
@@ -104,10 +104,10 @@ describe('Accept', () => {
 
   test('Back from the accepted task leads to Home', async () => {
     await startOnTaskDetail();
-    await press('Accept');
+    await pressControl('Accept');
     await findRole('heading', 'Active task');
 
-    await press('Back');
+    await pressControl('Back');
 
     expect(await findRole('button', 'Continue task')).toBeOnTheScreen();
   });
@@ -118,7 +118,7 @@ describe('Accept', () => {
     await pauseTriggers();
     await otherWorker.api.acceptTask({ taskId: task.id });
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(await findRole('heading', UNAVAILABLE_TITLE)).toBeOnTheScreen();
   });
@@ -135,7 +135,7 @@ describe('Accept', () => {
     await pauseTriggers();
     await getRef('workers', worker.id).update(fields);
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(await findRole('alert', expectedText)).toBeOnTheScreen();
   });
@@ -143,10 +143,10 @@ describe('Accept', () => {
   test('a failed request can be retried', async () => {
     await startOnTaskDetail();
     failNextRequest('acceptTask');
-    await press('Accept');
+    await pressControl('Accept');
     await findRole('alert', /Could not connect/);
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(await findRole('heading', 'Active task')).toBeOnTheScreen();
   });
@@ -155,7 +155,7 @@ describe('Accept', () => {
     await startOnTaskDetail();
     loseNextResponse('acceptTask');
 
-    await press('Accept');
+    await pressControl('Accept');
 
     expect(await findRole('heading', 'Active task')).toBeOnTheScreen();
   });
@@ -174,7 +174,7 @@ describe('Skip', () => {
   test('needs a reason', async () => {
     await startOnTaskDetail();
 
-    await press('Skip');
+    await pressControl('Skip');
 
     expect(await findRole('button', 'Skip task')).toBeDisabled();
   });
@@ -196,7 +196,7 @@ describe('Skip', () => {
     await findText('₹150');
     await setAirplaneMode(true);
 
-    await press('₹150');
+    await pressControl('₹150');
     await skipTask('Feels unsafe');
     await findText('No tasks near you right now.');
     await setAirplaneMode(false);
@@ -210,7 +210,7 @@ describe('Listen', () => {
   test('reads the pay and the steps', async () => {
     await startOnTaskDetail({ type: 'photo' });
 
-    await press('Listen');
+    await pressControl('Listen');
     await findRole('button', 'Stop');
 
     expect(device.utterances).toEqual([
@@ -224,9 +224,9 @@ describe('Listen', () => {
   test('uses the worker’s language', async () => {
     await createTask();
     await startApp({ user: await createOnlineWorker({ language: 'hi' }) });
-    await press('₹150');
+    await pressControl('₹150');
 
-    await press('सुनें');
+    await pressControl('सुनें');
     await waitUntil(() => device.isSpeaking);
 
     expect(device.utterances).toEqual([
@@ -236,17 +236,17 @@ describe('Listen', () => {
 
   test.each(['Stop', 'Back'])('%s ends the speech', async (buttonName) => {
     await startOnTaskDetail();
-    await press('Listen');
+    await pressControl('Listen');
     await waitUntil(() => device.isSpeaking);
 
-    await press(buttonName);
+    await pressControl(buttonName);
 
     await waitForScreen(() => expect(device.isSpeaking).toBe(false));
   });
 
   test('is offered again when the speech ends', async () => {
     await startOnTaskDetail();
-    await press('Listen');
+    await pressControl('Listen');
     await findRole('button', 'Stop');
 
     finishSpeech();
@@ -254,11 +254,11 @@ describe('Listen', () => {
     expect(await findRole('button', 'Listen')).toBeOnTheScreen();
   });
 
-  test('a phone that cannot speak says so', async () => {
+  test('a phone that cannot speak shows a toast', async () => {
     jest.spyOn(deviceServices.speech, 'speakText').mockRejectedValue(new Error('no speech engine'));
     await startOnTaskDetail();
 
-    await press('Listen');
+    await pressControl('Listen');
 
     expect(await findText('This phone could not read the task aloud.')).toBeOnTheScreen();
   });

@@ -4,7 +4,7 @@ import {
   deviceServices,
   findRole,
   moveDevice,
-  press,
+  pressControl,
   startApp,
   waitForTextRemoval,
 } from '@/test/support/app';
@@ -14,7 +14,7 @@ export async function startOnTaskDetail(options: TaskOptions = {}) {
   const worker = await createOnlineWorker();
   const task = await createTask(options);
   await startApp({ user: worker });
-  await press(task.pickup.label);
+  await pressControl(task.pickup.label);
   await findRole('button', 'Accept');
   return { worker, task };
 }
@@ -24,7 +24,7 @@ export async function startOnActiveTask(options: TaskOptions & { doneStepCount?:
   const worker = await createOnlineWorker();
   const task = await createActiveTask(worker, options);
   await startApp({ user: worker });
-  await press('Continue task');
+  await pressControl('Continue task');
   await findRole('heading', 'Active task');
   return { worker, task };
 }

@@ -15,6 +15,7 @@ import {
 
 import { callConcurrently, countOutcome, getOutcome } from '../call-outcomes';
 import { findCollectionsContaining } from '../search-database';
+
 import { backdateLimits, PHONE, requestCode } from './otp-helpers';
 
 setUpBackend();

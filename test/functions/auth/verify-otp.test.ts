@@ -11,6 +11,7 @@ import {
 } from '@/test/support';
 
 import { callConcurrently, countOutcome, getOutcome } from '../call-outcomes';
+
 import { backdateLimits, getWrongCode, PHONE, requestCode, signInWithOtp } from './otp-helpers';
 
 setUpBackend();
@@ -84,7 +85,13 @@ describe('a code', () => {
     );
   });
 
-  test('signs in on the fifth attempt, and malformed input is not an attempt', async () => {
+  test('signs in on the fifth attempt', async () => {
+    await sendWrongCodes(client, code, 4);
+
+    expect(await getOutcome(verifyCode(client, code))).toBe('ok');
+  });
+
+  test('loses no attempt to malformed input', async () => {
     await sendWrongCodes(client, code, 4);
 
     expect(await getOutcome(verifyCode(client, '123'))).toBe('code_format');

@@ -22,7 +22,6 @@ import {
 import { signInWithOtp } from '../auth/otp-helpers';
 import { callInProcess } from '../call-in-process';
 import { findCollectionsContaining } from '../search-database';
-import { hasAuthUser, runDeletionJob } from './deletion-helpers';
 import {
   acquireLock,
   BANK_RETURN,
@@ -31,6 +30,8 @@ import {
   PAYMENT,
 } from '../wallet/withdrawals';
 import { BANK_DETAILS } from '../workers/applicants';
+
+import { hasAuthUser, runDeletionJob } from './deletion-helpers';
 
 setUpBackend();
 
@@ -245,3 +246,19 @@ test.each([
     expect(await hasAuthUser(worker)).toBe(expected);
   },
 );
+
+test("after yesterday's payout fails, the job leaves time to change the method", async () => {
+  await payoutGateway.configure({ outcome: 'processing' });
+  const [worker, reviewer] = await Promise.all([
+    createWorkerAwaitingDeletion(5_000),
+    createReviewer(),
+  ]);
+  await runDeletionJob(-1);
+  const withdrawalId = await readOpenWithdrawalId(worker);
+  await reviewer.api.lockWithdrawal({ withdrawalId, checkedUnlockCount: 0 });
+  await reviewer.api.settleWithdrawal({ withdrawalId, settlement: FAILURE });
+
+  await runDeletionJob();
+
+  await expect(worker.api.savePayoutMethod(BANK_DETAILS)).resolves.toBeNull();
+});

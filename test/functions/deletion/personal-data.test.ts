@@ -19,15 +19,16 @@ import {
 
 import { signInWithOtp } from '../auth/otp-helpers';
 import { findCollectionsContaining } from '../search-database';
+import { createTicket } from '../support/tickets';
+import { readLedger } from '../wallet/withdrawals';
+import { BANK_DETAILS, createApplicant } from '../workers/applicants';
+
 import {
   createWorkerWithHistory,
   findPersonalData,
   hasAuthUser,
   runDeletionJob,
 } from './deletion-helpers';
-import { createTicket } from '../support/tickets';
-import { readLedger } from '../wallet/withdrawals';
-import { BANK_DETAILS, createApplicant } from '../workers/applicants';
 
 setUpBackend();
 

@@ -28,9 +28,17 @@ test('a request deletes the ID images at once and keeps a proof that awaits revi
   expect(await getMediaKeys()).toEqual([(await readById('proofs', task.id)).photoKey]);
 });
 
-test('a request deletes an ID image that was never submitted, and refuses new ones', async () => {
+test('a request deletes an ID image that was never submitted', async () => {
   const worker = await createDraftWorker();
   await uploadPhoto(worker);
+
+  await worker.api.requestDeletion({});
+
+  expect(await getMediaKeys()).toEqual([]);
+});
+
+test('an upload is refused after a request', async () => {
+  const worker = await createDraftWorker();
 
   await worker.api.requestDeletion({});
 

@@ -22,8 +22,9 @@ import {
 } from '@/test/support';
 import { runBeforeNextWrite } from '@/test/support/interleavings';
 
-import { buildLocationAtKm, moveWorker, readOfferedTaskIds, updateWorker } from './offer-helpers';
 import { cancelTask, skipTask } from '../tasks/requests';
+
+import { buildLocationAtKm, moveWorker, readOfferedTaskIds, updateWorker } from './offer-helpers';
 
 setUpBackend();
 beforeEach(pauseTriggers);

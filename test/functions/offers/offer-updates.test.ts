@@ -9,13 +9,14 @@ import {
   waitForTriggers,
 } from '@/test/support';
 
+import { cancelTask, skipTask } from '../tasks/requests';
+
 import {
   buildLocationAtKm,
   moveWorker,
   updateWorker,
   waitForOfferedTaskIds,
 } from './offer-helpers';
-import { cancelTask, skipTask } from '../tasks/requests';
 
 setUpBackend();
 

@@ -15,8 +15,9 @@ import {
 } from '@/test/support';
 import { runBeforeNextWrite } from '@/test/support/interleavings';
 
-import { moveWorker, waitForOfferedTaskIds } from './offer-helpers';
 import { cancelTask, skipTask } from '../tasks/requests';
+
+import { moveWorker, waitForOfferedTaskIds } from './offer-helpers';
 
 setUpBackend();
 

@@ -11,6 +11,7 @@ import {
 } from '@/test/support';
 
 import { getOutcome } from '../call-outcomes';
+
 import { createTicket } from './tickets';
 
 setUpBackend();

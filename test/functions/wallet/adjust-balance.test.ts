@@ -12,6 +12,7 @@ import {
 } from '@/test/support';
 
 import { callConcurrently, getOutcome } from '../call-outcomes';
+
 import { readLedger } from './withdrawals';
 
 setUpBackend();

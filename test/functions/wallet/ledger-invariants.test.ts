@@ -12,6 +12,7 @@ import {
 } from '@/test/support';
 
 import { getOutcome } from '../call-outcomes';
+
 import { actionArbitrary, REQUEST_BUILDERS, type Scenario } from './ledger-actions';
 
 setUpBackend();

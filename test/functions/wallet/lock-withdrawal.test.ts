@@ -8,13 +8,14 @@ import {
 } from '@/test/support';
 
 import { findCollectionsContaining } from '../search-database';
+import { BANK_DETAILS } from '../workers/applicants';
+
 import {
   acquireLock,
   createFundedWorker,
   createOpenWithdrawal,
   withdrawAmount,
 } from './withdrawals';
-import { BANK_DETAILS } from '../workers/applicants';
 
 setUpBackend();
 

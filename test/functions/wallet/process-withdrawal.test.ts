@@ -11,6 +11,8 @@ import {
   waitForTriggers,
 } from '@/test/support';
 
+import { BANK_DETAILS } from '../workers/applicants';
+
 import {
   acquireLock,
   createFundedWorker,
@@ -20,7 +22,6 @@ import {
   runWithdrawalRetry,
   withdrawAmount,
 } from './withdrawals';
-import { BANK_DETAILS } from '../workers/applicants';
 
 setUpBackend();
 

@@ -10,6 +10,7 @@ import {
 } from '@/test/support';
 
 import { callConcurrently, countOutcome } from '../call-outcomes';
+
 import {
   createFundedWorker,
   createOpenWithdrawal,

@@ -9,6 +9,7 @@ import {
 } from '@/test/support';
 
 import { getOutcome } from '../call-outcomes';
+
 import { prepareApplication } from './applicants';
 import { reviewProfile } from './reviews';
 
@@ -64,13 +65,13 @@ test.each([APPROVAL, { ...REJECTION, reason: 'name_mismatch' }])(
   },
 );
 
-test('a second reviewer with the same decision is told that the profile is reviewed', async () => {
+test('a second reviewer with the same decision gets already_reviewed', async () => {
   await reviewProfile(await createReviewer(), worker, APPROVAL);
 
   expect(await getRefusalCode(reviewProfile(reviewer, worker, APPROVAL))).toBe('already_reviewed');
 });
 
-test('of two concurrent decisions, one stands and the other reviewer is told', async () => {
+test('of two concurrent decisions, one commits and the other fails with already_reviewed', async () => {
   const otherReviewer = await createReviewer();
 
   const outcomes = await Promise.all([

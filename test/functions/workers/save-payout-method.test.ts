@@ -10,8 +10,9 @@ import {
 } from '@/test/support';
 
 import { findCollectionsContaining } from '../search-database';
-import { BANK_DETAILS } from './applicants';
 import { createOpenWithdrawal } from '../wallet/withdrawals';
+
+import { BANK_DETAILS } from './applicants';
 
 setUpBackend();
 

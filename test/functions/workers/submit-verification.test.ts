@@ -16,6 +16,7 @@ import {
 
 import { getOutcome } from '../call-outcomes';
 import { findCollectionsContaining } from '../search-database';
+
 import { createApplicant } from './applicants';
 import { reviewProfile } from './reviews';
 
@@ -156,17 +157,25 @@ describe('a resubmission after a rejection', () => {
     await rejectApplication();
   });
 
-  test('returns the profile to the queue, and a null idNumber keeps the number', async () => {
-    await submitApplication({ idNumber: null });
+  test('returns the profile to the queue', async () => {
+    await submitApplication();
 
     expect(await readById('workers', applicant.id)).toMatchObject({
       status: 'pending_review',
       rejectReason: null,
     });
+    expect(await readById('verifications', applicant.id)).toMatchObject({ reviewedBy: null });
+  });
+
+  test('keeps the number when idNumber is null', async () => {
+    const storedHash = await readById('idNumberHashes', applicant.id);
+
+    await submitApplication({ idNumber: null });
+
     expect(await readById('verifications', applicant.id)).toMatchObject({
       idNumberMasked: 'XXXXXXXX2346',
-      reviewedBy: null,
     });
+    expect(await readById('idNumberHashes', applicant.id)).toEqual(storedHash);
     expect(await readCollection('idChecks')).toMatchObject([{ otherWorkerIds: [] }]);
   });
 

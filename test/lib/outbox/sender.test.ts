@@ -16,7 +16,7 @@ const releaseAction = jest.fn();
 beforeEach(async () => {
   jest.useFakeTimers({ now: 0 });
   sendAction.mockReset().mockResolvedValue(STORED);
-  releaseAction.mockReset();
+  releaseAction.mockReset().mockResolvedValue(undefined);
   await AsyncStorage.clear();
 });
 

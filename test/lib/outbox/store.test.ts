@@ -36,7 +36,7 @@ test('each worker on a phone has a separate queue', async () => {
   expect(await readQueue('worker-2')).toEqual([]);
 });
 
-test('only the latest 40 answered actions are kept', async () => {
+test('only the latest 40 acknowledged actions are kept', async () => {
   const store = await openOutbox('worker-1');
   const actions = Array.from({ length: 45 }, (_, index) => buildStepAction(index));
 

@@ -43,7 +43,7 @@ test('a queued step is done at its original time and marked as unsent', () => {
   expect(progress?.unsentStepIndexes).toEqual([0]);
 });
 
-test('an answered step stays done until the snapshot of the task arrives', () => {
+test('an acknowledged step stays done until the snapshot of the task arrives', () => {
   const outbox = buildOutbox({
     sentActions: [{ action: buildStepAction(0), outcome: STORED }],
     queue: [buildStepAction(1)],

@@ -17,6 +17,7 @@ import type {
 } from '@/lib/services';
 
 import { createJpeg } from '../jpeg';
+
 import { addDeviceListener, device, finishSpeech, getDeviceSettings } from './device';
 
 /** Writes a JPEG with unique bytes to the cache directory, and returns its URI. */

@@ -59,7 +59,7 @@ function getTopLayer() {
 }
 
 /** Waits for one enabled control with `name`, and presses it. */
-export async function press(name: TextMatch, role: Role = 'button') {
+export async function pressControl(name: TextMatch, role: Role = 'button') {
   const options = { name, disabled: false };
   await findElement(`enabled ${role} "${name}"`, () => getTopLayer().queryAllByRole(role, options));
   fireEvent.press(getTopLayer().getByRole(role, options));

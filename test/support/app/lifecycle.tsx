@@ -21,6 +21,7 @@ import type { FirebaseClient } from '@/lib/services';
 
 import { setUpBackend } from '../backend-lifecycle';
 import { EMULATOR_HOST, PORTS, PROJECT_ID } from '../environment';
+
 import { setUpClock } from './clock';
 import { addDeviceListener, device, emitDeviceEvent, resetDevice } from './device';
 import { deviceServices, resetDeviceServices } from './device-services';

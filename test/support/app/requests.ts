@@ -3,6 +3,7 @@
 import type { CallableName } from '@/domain/callables';
 
 import { waitUntil } from '../wait-until';
+
 import { device } from './device';
 
 /** The tests' own clients use the loopback address, so they are never intercepted. */

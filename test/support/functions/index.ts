@@ -1,7 +1,8 @@
-import { createFunctions } from '@/functions/src/create-functions';
-import { SCHEDULED_JOBS, type ScheduledJobName } from '@/functions/src/scheduled-jobs';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
+
+import { createFunctions } from '@/functions/src/create-functions';
+import { SCHEDULED_JOBS, type ScheduledJobName } from '@/functions/src/scheduled-jobs';
 
 import { backendServices } from '../services';
 import { BARRIER_COLLECTION, handleBarrierCreated } from '../triggers';

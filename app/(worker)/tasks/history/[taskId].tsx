@@ -14,7 +14,7 @@ import { QueryView } from '@/components/ui/query-view';
 import { ResultView } from '@/components/ui/result-view';
 import { Screen } from '@/components/ui/screen';
 import { useWorker } from '@/context/worker-session';
-import { isTaskActive, type Task } from '@/domain/task';
+import { isTaskActive, mayHoldGoods, type Task } from '@/domain/task';
 import { useDocument, useListener } from '@/hooks/use-listener';
 import { useActiveTask } from '@/hooks/use-outbox';
 import { createFirstItemListener } from '@/lib/api/listeners';
@@ -30,12 +30,16 @@ function FlagNotice({ taskId }: { taskId: string }): ReactNode {
 }
 
 function OutcomeDetails({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
   const outcome = useTaskOutcome(task);
   return (
     <>
       {outcome && <ResultView {...outcome} />}
       <Column gap="cards">
         {task.status === 'submitted' && <FlagNotice taskId={task.id} />}
+        {task.status === 'cancelled' && mayHoldGoods(task) && (
+          <Notice tone="warning" text={t('history.mayHoldGoods')} />
+        )}
         <TaskHeadline task={task} />
         <TaskPoints task={task} />
         <StepList task={task} />
