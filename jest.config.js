@@ -20,6 +20,8 @@ function defineProject(displayName, settings) {
 module.exports = {
   // The `backend` and `app` tests share one database, which each test clears.
   maxWorkers: 1,
+  // Each emulator test file retains its copy of the Firebase SDKs, which would exhaust the heap.
+  workerIdleMemoryLimit: '1GB',
   // The emulator retries a contended transaction after a lock timeout of 2 s.
   testTimeout: 60_000,
   projects: [
