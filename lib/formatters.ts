@@ -60,7 +60,8 @@ export function createFormatters(t: TFunction, language: Language): Formatters {
     formatDateTime(instant) {
       const time = getIndiaTime(instant).locale(locale);
       const isThisYear = time.year() === getIndiaTime(new Date()).year();
-      return time.format(isThisYear ? 'D MMM, h:mm A' : 'D MMM YYYY, h:mm A');
+      const dayFormat = locale === 'hi' ? 'D MMMM' : 'D MMM';
+      return time.format(isThisYear ? `${dayFormat}, h:mm A` : `${dayFormat} YYYY, h:mm A`);
     },
     formatCountdown(remainingMs) {
       if (remainingMs >= HOUR_MS) return formatHours(Math.round(remainingMs / HOUR_MS));

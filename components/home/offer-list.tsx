@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -8,21 +8,15 @@ import { hasUsableData, QueryView } from '@/components/ui/query-view';
 import { useOffers } from '@/hooks/use-offers';
 import { SPACING } from '@/lib/theme';
 
-type Props = { header: ReactElement; showsOffers: boolean };
+type Props = { header: ReactElement; showsOffers: boolean; activeTaskId: string | undefined };
 
-export function OfferList({ header, showsOffers }: Props): ReactNode {
+export function OfferList({ header, showsOffers, activeTaskId }: Props): ReactNode {
   const { t } = useTranslation();
   const offersQuery = useOffers();
-  const list = useRef<FlatList>(null);
-
-  // The active task and its outcome appear at the top.
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [showsOffers]);
-
   return (
     <FlatList
-      ref={list}
+      // A new list starts at the top, where the active task and its outcome appear.
+      key={activeTaskId}
       data={showsOffers && hasUsableData(offersQuery) ? offersQuery.data : null}
       keyExtractor={(offer) => offer.taskId}
       renderItem={({ item }) => <OfferCard offer={item} />}

@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native';
 import type { IconName } from '@/components/ui/icons';
 import { MenuRow } from '@/components/ui/menu-row';
 import { Tag } from '@/components/ui/tag';
+import { useIsConnected } from '@/context/network';
 import { useQueueCount } from '@/hooks/use-counts';
 import type { QueueName } from '@/lib/api/queues';
 import { getErrorCode } from '@/lib/errors';
@@ -13,6 +14,7 @@ import { getErrorCode } from '@/lib/errors';
 export function QueueRow({ name, icon }: { name: QueueName; icon: IconName }): ReactNode {
   const { t } = useTranslation();
   const { data: itemCount, error } = useQueueCount(name);
+  const isConnected = useIsConnected();
   const counter =
     itemCount === undefined ? (
       <ActivityIndicator aria-busy />
@@ -23,7 +25,8 @@ export function QueueRow({ name, icon }: { name: QueueName; icon: IconName }): R
     <MenuRow
       icon={icon}
       title={t(`queues.${name}.title`)}
-      description={error ? t(`errors.${getErrorCode(error)}`) : undefined}
+      // With no network, the offline banner gives the cause.
+      description={error && isConnected ? t(`errors.${getErrorCode(error)}`) : undefined}
       accessory={error ? undefined : counter}
       onPress={() => router.navigate(`/staff/${name}`)}
     />

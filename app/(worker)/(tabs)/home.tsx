@@ -27,6 +27,7 @@ export default function HomeScreen(): ReactNode {
     <ScreenFrame isTab header={<HomeHeader />}>
       <OfferList
         showsOffers={showsOffers}
+        activeTaskId={activeTask?.task.id}
         header={
           <Column gap="gutter">
             <Column gap="cards">
