@@ -2,9 +2,13 @@ import { format } from 'node:util';
 
 const messages: string[] = [];
 const expectedPatterns: RegExp[] = [];
+const handlers: { pattern: RegExp; onMessage(): unknown }[] = [];
 
 function recordMessage(...values: unknown[]) {
-  messages.push(format(...values));
+  const message = format(...values);
+  const handler = handlers.find(({ pattern }) => pattern.test(message));
+  if (handler) handler.onMessage();
+  else messages.push(message);
 }
 
 function checkMessages() {
@@ -24,6 +28,11 @@ function checkMessages() {
 /** The current test must log a warning or an error that matches `pattern`. */
 export function expectConsoleOutput(pattern: RegExp) {
   expectedPatterns.push(pattern);
+}
+
+/** For the rest of the test file, output that matches `pattern` calls `onMessage` and is allowed. */
+export function handleConsoleOutput(pattern: RegExp, onMessage: () => unknown) {
+  handlers.push({ pattern, onMessage });
 }
 
 /** Fails a test that logs a warning or an error which it does not expect. */

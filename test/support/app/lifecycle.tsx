@@ -15,6 +15,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { AppState } from 'react-native';
 
 import { ServicesProvider } from '@/context/services';
+import { reconnectFirestore } from '@/lib/api/firestore';
 import { createFirebaseClient } from '@/lib/firebase';
 import { openPreferences } from '@/lib/preferences';
 import type { FirebaseClient } from '@/lib/services';
@@ -23,6 +24,7 @@ import { setUpBackend } from '../backend-lifecycle';
 import { EMULATOR_HOST, PORTS, PROJECT_ID } from '../environment';
 
 import { setUpClock } from './clock';
+import { handleConsoleOutput } from './console-output';
 import { addDeviceListener, device, emitDeviceEvent, resetDevice } from './device';
 import { deviceServices, resetDeviceServices } from './device-services';
 import { abortRequests, APP_HOST, setUpRequests } from './requests';
@@ -102,6 +104,17 @@ export async function setAirplaneMode(isEnabled: boolean) {
   emitDeviceEvent('connection', device.isConnected);
 }
 
+/**
+ * The Firestore emulator can corrupt a frame of a listen stream, after which the SDK waits a minute
+ * to reconnect. See https://github.com/firebase/firebase-tools/issues/8654.
+ */
+function reconnectAfterCorruptFrames() {
+  handleConsoleOutput(
+    /Received message larger than max|Response message parsing error|Using maximum backoff delay/,
+    () => firebase && device.isConnected && reconnectFirestore(firebase.firestore),
+  );
+}
+
 /** Gives each test an empty backend and a phone with a fresh install. */
 export function setUpApp() {
   // One wait can include the cold starts of several functions.
@@ -115,6 +128,7 @@ export function setUpApp() {
   beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
   beforeEach(switchDevice);
   afterEach(stopApp);
+  reconnectAfterCorruptFrames();
   setUpRequests();
   setUpBackend();
   setUpClock();
