@@ -1,5 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { waitWithListenerRestarts } from '../emulators/listener-recovery';
 import { PREVIEW_URL } from '../environment';
 import type { DeviceSettings } from '../fakes/device/settings';
 
@@ -18,40 +19,40 @@ export class Device {
   }
 
   pressButton(name: string): Promise<void> {
-    return this.findControl('button', name).click();
+    return this.waitForAction(this.findControl('button', name).click());
   }
 
   /** Presses the first row or card that contains `text`. */
   pressRow(text: string): Promise<void> {
     const has = this.page.getByText(text, { exact: true });
-    return this.page.getByRole('button').filter({ has }).first().click();
+    return this.waitForAction(this.page.getByRole('button').filter({ has }).first().click());
   }
 
   pressControl(role: 'tab' | 'radio' | 'checkbox' | 'switch', name: string): Promise<void> {
-    return this.findControl(role, name).click();
+    return this.waitForAction(this.findControl(role, name).click());
   }
 
   fillField(label: string, text: string): Promise<void> {
-    return this.findControl('textbox', label).fill(text);
+    return this.waitForAction(this.findControl('textbox', label).fill(text));
   }
 
   waitForText(text: string): Promise<void> {
-    return this.findText(text, { exact: true }).waitFor();
+    return this.waitForAction(this.findText(text, { exact: true }).waitFor());
   }
 
   /** Waits until no text contains `text`. */
   waitForRemoval(text: string): Promise<void> {
-    return this.findText(text, { exact: false }).waitFor({ state: 'detached' });
+    return this.waitForAction(this.findText(text, { exact: false }).waitFor({ state: 'detached' }));
   }
 
   waitUntilEnabled(buttonName: string): Promise<void> {
-    return this.page
-      .getByRole('button', { name: buttonName, exact: true, disabled: false })
-      .waitFor();
+    return this.waitForAction(
+      this.page.getByRole('button', { name: buttonName, exact: true, disabled: false }).waitFor(),
+    );
   }
 
   scrollToButton(name: string): Promise<void> {
-    return this.findControl('button', name).scrollIntoViewIfNeeded();
+    return this.waitForAction(this.findControl('button', name).scrollIntoViewIfNeeded());
   }
 
   setOffline(isOffline: boolean): Promise<void> {
@@ -69,7 +70,14 @@ export class Device {
     options?: CaptureOptions,
   ): Promise<void> {
     await this.waitForText(expectedText);
-    await saveScreenshots(this.page, this.createFilePath(screenName), options);
+    await this.waitForAction(saveScreenshots(this.page, this.createFilePath(screenName), options));
+  }
+
+  // Firestore restarts its streams on the browser's `online` event.
+  private waitForAction(action: Promise<void>): Promise<void> {
+    return waitWithListenerRestarts(action, () =>
+      this.page.evaluate(() => navigator.onLine && window.dispatchEvent(new Event('online'))),
+    );
   }
 
   // A sheet follows its screen in the document, so the last match is the topmost.

@@ -3,6 +3,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { inMemoryPersistence } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import { LOOPBACK_HOST as host, startEmulators } from '@/dev/emulators';
@@ -50,14 +51,21 @@ export async function startProductionBackend(providerOrigin) {
   });
 }
 
+/**
+ * `firestore` is a Lite client, which has no cache. The emulator can report a document as missing at
+ * a time after its creation, and the full client then ignores that document on every later read.
+ */
 export function createProductionClient() {
   const client = createEmulatorClient(
     createEmulatorTarget(PROJECT_ID, EMULATORS),
     inMemoryPersistence,
     randomUUID(),
   );
+  const firestore = getFirestore(client.auth.app);
+  connectFirestoreEmulator(firestore, host, EMULATORS.firestore.port);
   return {
-    ...client,
+    auth: client.auth,
+    firestore,
     callFunction: async (name, request) =>
       (await httpsCallable(client.functions, name)(request)).data,
   };

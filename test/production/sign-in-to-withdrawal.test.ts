@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { deleteApp, getApps } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
-import { doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { doc, getDoc, serverTimestamp, updateDoc } from 'firebase/firestore/lite';
 
 import { startProviderServer } from '@/test/gateways/provider-server';
 import {

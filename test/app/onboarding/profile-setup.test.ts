@@ -11,6 +11,7 @@ import {
   setUpApp,
   startApp,
   waitForTextRemoval,
+  waitForScreen,
 } from '@/test/support/app';
 
 import { findErrorTexts } from '../screen-helpers';
@@ -90,6 +91,8 @@ test('changing the language translates a visible error and keeps the input', asy
 
   await pressControl('हिं', 'radio');
 
-  expect(await screen.findByLabelText(hi.profile.name)).toHaveDisplayValue('Ravi 123');
+  expect(await waitForScreen(() => screen.getByLabelText(hi.profile.name))).toHaveDisplayValue(
+    'Ravi 123',
+  );
   expect(await findErrorTexts()).toEqual([hi.errors.name_characters]);
 });

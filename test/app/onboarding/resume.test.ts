@@ -72,7 +72,9 @@ test('Back from a resumed step shows what the earlier steps saved', async () => 
   await findText('ravi@okbank');
   await pressControl('Back');
 
-  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Ravi Kumar');
+  expect(await waitForScreen(() => screen.getByLabelText('Full name'))).toHaveDisplayValue(
+    'Ravi Kumar',
+  );
 });
 
 test('a restart keeps the consent, the ID type and the photos, but not the ID number', async () => {
@@ -83,7 +85,7 @@ test('a restart keeps the consent, the ID type and the photos, but not the ID nu
 
   await restartApp();
 
-  expect(await screen.findByLabelText('PAN number')).toHaveDisplayValue('');
+  expect(await waitForScreen(() => screen.getByLabelText('PAN number'))).toHaveDisplayValue('');
   await enterText('PAN number', 'ABCPE1234F');
   await submitApplication();
   expect(await readById('verifications', worker.id)).toMatchObject({ idType: 'pan' });

@@ -94,7 +94,7 @@ test('the selfie comes only from the front camera', async () => {
 
   await pressControl('Selfie: Camera');
 
-  expect(await screen.findByTestId('front-camera')).toBeOnTheScreen();
+  expect(await waitForScreen(() => screen.getByTestId('front-camera'))).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Selfie: Gallery' })).not.toBeOnTheScreen();
 });
 

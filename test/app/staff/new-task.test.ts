@@ -18,6 +18,7 @@ import {
   pressControl,
   setDeviceSettings,
   setUpApp,
+  waitForScreen,
 } from '@/test/support/app';
 
 import {
@@ -53,9 +54,9 @@ describe('points', () => {
 
     await pressControl('Pickup: Use my location');
 
-    expect(await screen.findByDisplayValue('28.612912, 77.229512')).toHaveAccessibleName(
-      'Pickup coordinates',
-    );
+    expect(
+      await waitForScreen(() => screen.getByDisplayValue('28.612912, 77.229512')),
+    ).toHaveAccessibleName('Pickup coordinates');
   });
 
   test('Use my location with no permission shows the cause and keeps the input', async () => {
@@ -134,9 +135,11 @@ describe('back navigation', () => {
     await openReviewStep();
 
     await goBack();
-    expect(await screen.findByLabelText('Pay')).toHaveDisplayValue('150');
+    expect(await waitForScreen(() => screen.getByLabelText('Pay'))).toHaveDisplayValue('150');
     await goBack();
-    expect(await screen.findByLabelText('Drop address')).toHaveDisplayValue('Sadar Bazaar');
+    expect(await waitForScreen(() => screen.getByLabelText('Drop address'))).toHaveDisplayValue(
+      'Sadar Bazaar',
+    );
   });
 
   test('an invalid pay does not block step 1, and is refused again on step 2', async () => {

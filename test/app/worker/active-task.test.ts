@@ -222,7 +222,7 @@ describe('cancellation', () => {
     await enterText('Your message', 'Nobody is here');
 
     await reviewer.api.cancelTask({ taskId: task.id, reason: 'customer_cancelled' });
-    await screen.findByText('Task cancelled', { includeHiddenElements: true });
+    await waitForScreen(() => screen.getByText('Task cancelled', { includeHiddenElements: true }));
 
     expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Nobody is here');
   });

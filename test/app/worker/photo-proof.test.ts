@@ -18,6 +18,7 @@ import {
   setUpApp,
   takePhoto,
   takeProofPhoto,
+  waitForScreen,
 } from '@/test/support/app';
 
 import { stallPositionRequests, startOnActiveTask, startOnProofStep } from './task-screens';
@@ -30,7 +31,7 @@ describe('camera', () => {
 
     await pressControl('Open camera');
 
-    expect(await screen.findByTestId('back-camera')).toBeOnTheScreen();
+    expect(await waitForScreen(() => screen.getByTestId('back-camera'))).toBeOnTheScreen();
     expect(screen.queryByText('Gallery')).toBeNull();
   });
 

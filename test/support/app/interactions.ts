@@ -2,6 +2,10 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { type Href, router } from 'expo-router';
 import { Modal } from 'react-native';
 
+import { waitWithListenerRestarts } from '@/dev/emulators/listener-recovery';
+
+import { restartListeners } from './firestore-connection';
+
 type TextMatch = string | RegExp;
 type Role =
   'button' | 'tab' | 'radio' | 'checkbox' | 'switch' | 'heading' | 'alert' | 'progressbar';
@@ -18,7 +22,7 @@ export function getTexts(element = screen.UNSAFE_root) {
 
 /** `waitFor`, whose error lists the visible texts instead of the element tree. */
 export function waitForScreen<T>(getValue: () => T) {
-  return waitFor(getValue).catch((error) => {
+  return waitWithListenerRestarts(waitFor(getValue), restartListeners).catch((error) => {
     const [summary] = error.message.split(/\n\n\S*</);
     const message = `${summary}\n\nVisible texts: ${getTexts().join(' | ')}`;
     throw Object.assign(new Error(message), {

@@ -9,13 +9,12 @@ import {
   getReactNativePersistence,
   signInWithCustomToken,
 } from 'firebase/auth';
-import { connectFirestoreEmulator, disableNetwork, enableNetwork } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { getAuth } from 'firebase-admin/auth';
 import { AppState } from 'react-native';
 
 import { ServicesProvider } from '@/context/services';
-import { reconnectFirestore } from '@/lib/api/firestore';
 import { createFirebaseClient } from '@/lib/firebase';
 import { openPreferences } from '@/lib/preferences';
 import type { FirebaseClient } from '@/lib/services';
@@ -24,9 +23,9 @@ import { setUpBackend } from '../backend-lifecycle';
 import { EMULATOR_HOST, PORTS, PROJECT_ID } from '../environment';
 
 import { setUpClock } from './clock';
-import { handleConsoleOutput } from './console-output';
-import { addDeviceListener, device, emitDeviceEvent, resetDevice } from './device';
+import { addDeviceListener, resetDevice } from './device';
 import { deviceServices, resetDeviceServices } from './device-services';
+import { restartListenersAfterCorruptFrames, setAppFirestore } from './firestore-connection';
 import { abortRequests, APP_HOST, setUpRequests } from './requests';
 
 const routes = getMockContext('app');
@@ -57,7 +56,7 @@ async function storeSession({ auth }: FirebaseClient, uid: string) {
 export async function startApp({ user, url = '/' }: { user?: { id: string }; url?: string } = {}) {
   firebase = createAppClient();
   if (user) await storeSession(firebase, user.id);
-  if (!device.isConnected) await disableNetwork(firebase.firestore);
+  await setAppFirestore(firebase.firestore);
   // On Android, expo-router restores the navigation state of a context that it has seen before.
   const context = getMockContext('app');
   render(
@@ -69,6 +68,7 @@ export async function startApp({ user, url = '/' }: { user?: { id: string }; url
 
 /** Terminates the app. AsyncStorage and `device` keep their state. */
 export async function stopApp() {
+  await setAppFirestore(null);
   await cleanupAsync();
   focusManager.setFocused(undefined);
   await abortRequests();
@@ -92,29 +92,6 @@ export async function switchDevice() {
   resetDeviceServices();
 }
 
-/** Connects or disconnects only the app's Firestore client, so that its listeners fall behind. */
-export async function setFirestoreConnected(isConnected: boolean) {
-  if (firebase) await (isConnected ? enableNetwork : disableNetwork)(firebase.firestore);
-}
-
-/** Affects the app only, and lasts across a restart. The app itself reconnects Firestore. */
-export async function setAirplaneMode(isEnabled: boolean) {
-  device.isConnected = !isEnabled;
-  if (isEnabled) await setFirestoreConnected(false);
-  emitDeviceEvent('connection', device.isConnected);
-}
-
-/**
- * The Firestore emulator can corrupt a frame of a listen stream, after which the SDK waits a minute
- * to reconnect. See https://github.com/firebase/firebase-tools/issues/8654.
- */
-function reconnectAfterCorruptFrames() {
-  handleConsoleOutput(
-    /Received message larger than max|Response message parsing error|Using maximum backoff delay/,
-    () => firebase && device.isConnected && reconnectFirestore(firebase.firestore),
-  );
-}
-
 /** Gives each test an empty backend and a phone with a fresh install. */
 export function setUpApp() {
   // One wait can include the cold starts of several functions.
@@ -128,7 +105,7 @@ export function setUpApp() {
   beforeAll(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
   beforeEach(switchDevice);
   afterEach(stopApp);
-  reconnectAfterCorruptFrames();
+  restartListenersAfterCorruptFrames();
   setUpRequests();
   setUpBackend();
   setUpClock();
