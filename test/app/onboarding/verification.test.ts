@@ -18,7 +18,12 @@ import {
   waitForScreen,
 } from '@/test/support/app';
 
-import { findDetail, findErrorTexts, NETWORK_ERROR_TEXT } from '../screen-helpers';
+import {
+  findDetail,
+  findErrorTexts,
+  NETWORK_ERROR_TEXT,
+  pressHardwareBack,
+} from '../screen-helpers';
 
 import {
   addAllPhotos,
@@ -54,6 +59,18 @@ test.each([
 
   expect(await findRole('alert', hi.errors[errorCode])).toBeOnTheScreen();
   expect(screen.getByLabelText(label)).toHaveDisplayValue(idNumber);
+});
+
+test('Back asks before it discards an ID number', async () => {
+  await startApp({ user: await createApplicant(), url: '/payout-setup' });
+  await pressControl('I agree');
+  await pressControl('Continue');
+  await enterText('Aadhaar number', '2341 2341 2346');
+
+  pressHardwareBack();
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Aadhaar number')).toHaveDisplayValue('2341 2341 2346');
 });
 
 test('each missing photo is marked, and nothing is submitted', async () => {

@@ -185,6 +185,17 @@ describe('with code proof', () => {
     await findRole('alert', NETWORK_ERROR_TEXT);
   }
 
+  test.each([
+    ['', 1],
+    ['9876543210', 0],
+  ])('the recipient "%s" has %i warnings on the review step', async (phone, warningCount) => {
+    await enterText('Recipient’s mobile (optional)', phone);
+
+    await openReviewStep();
+
+    expect(screen.queryAllByText(/give them the proof code yourself/)).toHaveLength(warningCount);
+  });
+
   test('a failed SMS is reported, and the code can be copied', async () => {
     await setGatewayFailure('sms.send');
     const task = await postTask();

@@ -103,6 +103,21 @@ test('a cancelled task shows its reason and cannot be cancelled again', async ()
   expect(screen.getByText(/ · Customer cancelled$/)).toBeOnTheScreen();
 });
 
+test.each([
+  [1, 0],
+  [2, 1],
+])(
+  'a delivery with %i steps done has %i warnings about the item',
+  async (doneStepCount, warningCount) => {
+    const task = await createActiveTask(await createApprovedWorker(), { doneStepCount });
+
+    await startStaffApp(`/staff/tasks/${task.id}`);
+    await findText('In progress');
+
+    expect(getMatchingTexts(/may have the customer’s item/)).toHaveLength(warningCount);
+  },
+);
+
 test('a submitted task cannot be cancelled', async () => {
   const task = await createTaskInReview(await createApprovedWorker());
 
@@ -156,6 +171,13 @@ describe('Adjust balance', () => {
     await pressControl('Waited past the estimate', 'radio');
     return worker;
   }
+
+  test('names the worker and the task', async () => {
+    await enterAdjustment('40');
+
+    expect(await findDetail('Worker')).toBe('Ravi Kumar');
+    expect(await findText('Sharma Store, Paharganj · ₹150')).toBeOnTheScreen();
+  });
 
   test('shows what this task has already paid', async () => {
     await enterAdjustment('40');

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getAuth } from 'firebase-admin/auth';
 
 import { createApprovedWorker, createReviewer, readById } from '@/test/support';
 import {
@@ -28,6 +29,7 @@ const METHOD_CHANGED_TEXT = 'The payout method was changed after the profile was
 async function lockAsOtherReviewer(withdrawalId) {
   const otherReviewer = await createReviewer({ phone: '9812345678' });
   await otherReviewer.api.lockWithdrawal({ withdrawalId, checkedUnlockCount: 0 });
+  return otherReviewer;
 }
 
 async function openWithdrawal() {
@@ -160,6 +162,16 @@ test('the lock of another reviewer shows their number and no details', async () 
 
   expect(await findText(/has locked this withdrawal/)).toHaveTextContent(/^\+91 98123 45678/);
   expect(screen.queryByText('ravi@okbank')).not.toBeOnTheScreen();
+});
+
+test('the lock of a reviewer whose account is deleted shows "Another reviewer"', async () => {
+  const { withdrawalId } = await openWithdrawal();
+  const holder = await lockAsOtherReviewer(withdrawalId);
+  await getAuth().deleteUser(holder.id);
+
+  await pressControl('See who locked it');
+
+  expect(await findText(/has locked this withdrawal/)).toHaveTextContent(/^Another reviewer/);
 });
 
 test('after an unlock, the details need a check of the bank statement', async () => {

@@ -128,6 +128,23 @@ describe('outcome', () => {
     expect(await findText('Your task is attached to this message.')).toBeOnTheScreen();
   });
 
+  test.each([
+    [1, 0],
+    [2, 1],
+  ])(
+    'a delivery cancelled after %i steps has %i notices about the item',
+    async (doneStepCount, noticeCount) => {
+      const [worker, reviewer] = await Promise.all([createApprovedWorker(), createReviewer()]);
+      const { id: taskId } = await createActiveTask(worker, { doneStepCount });
+      await reviewer.api.cancelTask({ taskId, reason: 'customer_cancelled' });
+
+      await startApp({ user: worker, url: `/tasks/history/${taskId}` });
+      await findRole('heading', 'Task cancelled');
+
+      expect(screen.queryAllByText(/keep it safe and contact Support/)).toHaveLength(noticeCount);
+    },
+  );
+
   test('a link to another worker’s task shows none of it', async () => {
     const task = await addBalance(await createApprovedWorker(), 10_000);
 
