@@ -88,6 +88,10 @@ export interface Callables {
     amountPaise: number;
     reason: string;
   }>;
+  redirectPayout: Callable<
+    { requestId: string; workerId: string; details: PayoutDetails; reason: string },
+    { withdrawalId: string }
+  >;
   closeTicket: Callable<{ ticketId: string; reply: string }>;
 }
 

@@ -81,6 +81,8 @@ export const ERROR_CODES = [
   'withdrawal_already_open',
   'withdrawal_already_settled',
   'withdrawal_not_locked',
+  'second_reviewer_required',
+  'balance_empty',
   'payout_method_missing',
   'payout_method_invalid',
 ] as const;

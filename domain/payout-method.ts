@@ -1,4 +1,5 @@
 import { parseAccountNumber, parseFullName, parseIfsc, parseOrThrow, parseUpiId } from './parsers';
+import type { StaffAction } from './staff';
 
 export const PAYOUT_KINDS = ['upi', 'bank'] as const;
 export type PayoutKind = (typeof PAYOUT_KINDS)[number];
@@ -18,6 +19,8 @@ export interface PayoutMethod {
   upiId: string | null;
   providerFundAccountId: string;
   validated: boolean;
+  /** Null unless a reviewer entered the method for a deactivated worker. */
+  redirection: StaffAction | null;
   createdAt: Date;
 }
 

@@ -11,6 +11,7 @@ export const REASON_PRESETS = {
   payoutFailure: ['account_invalid', 'payee_name_mismatch', 'bank_returned'],
   unlock: ['reviewer_unavailable', 'locked_by_mistake'],
   deletion: ['requested_by_phone', 'requested_by_email'],
+  redirection: ['identified_by_phone', 'identified_by_email'],
 } as const;
 
 export type ReasonCategory = keyof typeof REASON_PRESETS;

@@ -11,9 +11,12 @@ import type { ReasonCategory } from '@/domain/reasons';
 
 import { EMPTY_REASON_VALUES, getReason, ReasonFields } from './reason-fields';
 
+/** The other categories belong to forms with more fields than a reason. */
+export type SheetCategory = Exclude<ReasonCategory, 'adjustment' | 'redirection'>;
+
 type Action = {
   /** Selects the presets and the texts. */
-  category: Exclude<ReasonCategory, 'adjustment'>;
+  category: SheetCategory;
   variant?: 'danger' | 'secondary';
   onSubmit(reason: string): Promise<unknown>;
 };

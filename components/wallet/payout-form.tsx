@@ -1,5 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
-import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
+import {
+  useForm,
+  useFormContext,
+  type UseFormReturn,
+  useFormState,
+  useWatch,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceField } from '@/components/ui/choice-field';
@@ -15,14 +21,14 @@ type PayoutValues = { kind: PayoutKind } & Record<
 >;
 
 interface PayoutForm {
-  control: Control<PayoutValues>;
+  form: UseFormReturn<PayoutValues>;
   isDirty: boolean;
   saveMethod: CallableMutation<'savePayoutMethod'>;
   submitForm(): void;
   clearForm(): void;
 }
 
-const EMPTY_VALUES: PayoutValues = {
+export const EMPTY_PAYOUT_VALUES: PayoutValues = {
   kind: 'upi',
   upiId: '',
   accountNumber: '',
@@ -32,7 +38,8 @@ const EMPTY_VALUES: PayoutValues = {
 };
 
 export function usePayoutForm(onSaved?: () => void): PayoutForm {
-  const { control, handleSubmit, reset, clearErrors } = useForm({ defaultValues: EMPTY_VALUES });
+  const form = useForm({ defaultValues: EMPTY_PAYOUT_VALUES });
+  const { control, handleSubmit, reset } = form;
   const { isDirty } = useFormState({ control });
   const saveMethod = useCallable('savePayoutMethod', () => {
     reset();
@@ -40,21 +47,22 @@ export function usePayoutForm(onSaved?: () => void): PayoutForm {
   });
   const submitForm = handleSubmit((values) => saveMethod.mutate(normalizePayoutDetails(values)));
 
-  // A mismatch is shown on the second field, but can be corrected in the first.
-  const accountNumber = useWatch({ control, name: 'accountNumber' });
-  useEffect(() => clearErrors('repeatedAccountNumber'), [accountNumber, clearErrors]);
-
   function clearForm(): void {
     reset();
     saveMethod.reset();
   }
 
-  return { control, isDirty, saveMethod, submitForm, clearForm };
+  return { form, isDirty, saveMethod, submitForm, clearForm };
 }
 
-function BankFields({ control }: Pick<PayoutForm, 'control'>): ReactNode {
+function BankFields(): ReactNode {
   const { t } = useTranslation();
-  const accountNumber = parseAccountNumber(useWatch({ control, name: 'accountNumber' }));
+  const { control, clearErrors } = useFormContext<PayoutValues>();
+  const accountNumberText = useWatch({ control, name: 'accountNumber' });
+  const accountNumber = parseAccountNumber(accountNumberText);
+
+  // A mismatch is shown on the second field, but can be corrected in the first.
+  useEffect(() => clearErrors('repeatedAccountNumber'), [accountNumberText, clearErrors]);
 
   function getMismatchError(repeatedNumber: string): ErrorCode | null {
     return accountNumber.ok && accountNumber.value !== repeatedNumber
@@ -106,8 +114,10 @@ function BankFields({ control }: Pick<PayoutForm, 'control'>): ReactNode {
   );
 }
 
-export function PayoutFields({ control }: Pick<PayoutForm, 'control'>): ReactNode {
+/** The payout fields of the enclosing `FormProvider`. */
+export function PayoutFields(): ReactNode {
   const { t } = useTranslation();
+  const { control } = useFormContext<PayoutValues>();
   const kind = useWatch({ control, name: 'kind' });
   return (
     <>
@@ -122,7 +132,7 @@ export function PayoutFields({ control }: Pick<PayoutForm, 'control'>): ReactNod
         }))}
       />
       {kind === 'bank' ? (
-        <BankFields control={control} />
+        <BankFields />
       ) : (
         <TextField
           control={control}

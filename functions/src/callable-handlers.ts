@@ -3,6 +3,7 @@ import type { CallableName } from '@/domain/callables';
 import { requestOtp } from './auth/request-otp';
 import { verifyOtp } from './auth/verify-otp';
 import type { CallableHandler } from './callable';
+import { redirectPayout } from './deletion/redirect-payout';
 import { requestDeletion } from './deletion/request-deletion';
 import { getMediaUrl } from './media/get-media-url';
 import { uploadMedia } from './media/upload-media';
@@ -46,5 +47,6 @@ export const CALLABLE_HANDLERS: { [Name in CallableName]: CallableHandler<Name> 
   unlockWithdrawal,
   settleWithdrawal,
   adjustBalance,
+  redirectPayout,
   closeTicket,
 };

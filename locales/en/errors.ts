@@ -78,5 +78,7 @@ export const errorsTexts = {
     withdrawal_not_locked: 'You no longer hold the lock on this withdrawal.',
     payout_method_missing: 'Add a bank account or UPI ID first.',
     payout_method_invalid: 'These details could not be verified. Check them and try again.',
+    second_reviewer_required: 'You entered this account, so another reviewer must pay it.',
+    balance_empty: 'This wallet has no balance to pay.',
   },
 };

@@ -25,5 +25,7 @@ export const reasonsTexts = {
     locked_by_mistake: 'Locked by mistake',
     requested_by_phone: 'Worker asked by phone',
     requested_by_email: 'Worker asked by email',
+    identified_by_phone: 'Identity checked by phone',
+    identified_by_email: 'Identity checked by email',
   },
 };

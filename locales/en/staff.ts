@@ -113,4 +113,12 @@ export const staffTexts = {
     creditedTitle: '{{amount}} added',
     creditedText: 'The worker sees it in their wallet, with your reason.',
   },
+  redirection: {
+    title: 'Pay to another account',
+    identityCheck:
+      'First check that this is the worker. Ask about their recent tasks and payments, and compare the answers with the record.',
+    confirm: 'Send {{amount}} for payment',
+    enteredByOther:
+      'Another reviewer entered this account, not the worker. Check the worker’s request before you pay. Reason: {{reason}}',
+  },
 };

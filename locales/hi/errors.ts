@@ -79,5 +79,7 @@ export const errorsTexts: typeof english = {
     withdrawal_not_locked: 'इस पेमेंट का लॉक अब आपके पास नहीं है।',
     payout_method_missing: 'पहले बैंक खाता या UPI ID जोड़ें।',
     payout_method_invalid: 'यह जानकारी सही नहीं निकली। दोबारा देखकर फिर कोशिश करें।',
+    second_reviewer_required: 'यह खाता आपने डाला है, इसलिए पैसे कोई और रिव्यूअर भेजेगा।',
+    balance_empty: 'इस वॉलेट में भेजने के लिए पैसे नहीं हैं।',
   },
 };

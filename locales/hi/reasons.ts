@@ -27,5 +27,7 @@ export const reasonsTexts: typeof english = {
     locked_by_mistake: 'ग़लती से लॉक हुआ',
     requested_by_phone: 'वर्कर ने फ़ोन पर कहा',
     requested_by_email: 'वर्कर ने ईमेल से कहा',
+    identified_by_phone: 'फ़ोन पर पहचान पक्की की',
+    identified_by_email: 'ईमेल से पहचान पक्की की',
   },
 };

@@ -85,5 +85,7 @@ export const errorsTexts: typeof english = {
     withdrawal_not_locked: 'Is payment ka lock ab aapke paas nahi hai.',
     payout_method_missing: 'Pehle bank account ya UPI ID jodein.',
     payout_method_invalid: 'Yeh details verify nahi ho payin. Dobara dekhkar phir try karein.',
+    second_reviewer_required: 'Yeh account aapne daala hai, isliye paise koi aur reviewer bhejega.',
+    balance_empty: 'Is wallet mein bhejne ke liye paise nahi hain.',
   },
 };

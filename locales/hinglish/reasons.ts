@@ -27,5 +27,7 @@ export const reasonsTexts: typeof english = {
     locked_by_mistake: 'Galti se lock hua',
     requested_by_phone: 'Worker ne phone par kaha',
     requested_by_email: 'Worker ne email se kaha',
+    identified_by_phone: 'Phone par pehchaan pakki ki',
+    identified_by_email: 'Email se pehchaan pakki ki',
   },
 };

@@ -39,6 +39,7 @@ const ACCESS_BY_CALLABLE: Record<CallableName, Access> = {
   unlockWithdrawal: 'reviewer',
   settleWithdrawal: 'reviewer',
   adjustBalance: 'reviewer',
+  redirectPayout: 'reviewer',
   closeTicket: 'reviewer',
 };
 

@@ -64,6 +64,7 @@ function addPayoutMethod(batch: WriteBatch, workerId: string) {
     holderName: null,
     providerFundAccountId,
     validated: true,
+    redirection: null,
     createdAt: new Date(),
   });
   return id;

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ApplicationGate } from '@/components/onboarding/application-gate';
@@ -24,7 +25,7 @@ function PayoutStep(): ReactNode {
     router.navigate('/verification');
   }
 
-  const { control, isDirty, saveMethod, submitForm, clearForm } = usePayoutForm(openNextStep);
+  const { form, isDirty, saveMethod, submitForm, clearForm } = usePayoutForm(openNextStep);
 
   function cancelChange(): void {
     clearForm();
@@ -46,7 +47,9 @@ function PayoutStep(): ReactNode {
       <PageHeading title={t('payout.setupTitle')} description={t('payout.ownAccount')} />
       <RejectionNotice />
       {isEditing || payoutMethodId === null ? (
-        <PayoutFields control={control} />
+        <FormProvider {...form}>
+          <PayoutFields />
+        </FormProvider>
       ) : (
         <Column gap="cards">
           <PayoutMethodCard methodId={payoutMethodId} />

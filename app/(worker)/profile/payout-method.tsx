@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -17,7 +18,7 @@ export default function PayoutMethodScreen(): ReactNode {
   const { t } = useTranslation();
 
   const { worker, wallet } = useWorkerSession();
-  const { control, isDirty, saveMethod, submitForm } = usePayoutForm();
+  const { form, isDirty, saveMethod, submitForm } = usePayoutForm();
   const canChange = wallet.openWithdrawalId === null;
 
   if (saveMethod.isSuccess) {
@@ -56,7 +57,9 @@ export default function PayoutMethodScreen(): ReactNode {
       {canChange ? (
         <>
           <PageHeading title={t('payout.change')} description={t('payout.ownAccount')} />
-          <PayoutFields control={control} />
+          <FormProvider {...form}>
+            <PayoutFields />
+          </FormProvider>
           <DiscardGuard hasInput={isDirty} />
         </>
       ) : (

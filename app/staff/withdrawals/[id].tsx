@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LockButton } from '@/components/staff/payout/lock-button';
 import { LockNotice } from '@/components/staff/payout/lock-notice';
+import { RedirectionNotice } from '@/components/staff/payout/redirection-notice';
 import { SettleControls } from '@/components/staff/payout/settle-controls';
 import { TransferDetails } from '@/components/staff/payout/transfer-details';
 import { ReasonButton } from '@/components/staff/reason-button';
@@ -13,7 +14,7 @@ import { QueryScreen } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { WithdrawalReceipt } from '@/components/wallet/withdrawal-receipt';
 import { useAccount } from '@/context/session';
-import { isWithdrawalOpen, type Withdrawal } from '@/domain/withdrawal';
+import { canLockWithdrawal, isWithdrawalOpen, type Withdrawal } from '@/domain/withdrawal';
 import { requireData } from '@/hooks/query-state';
 import { useCallable } from '@/hooks/use-callable';
 import { useDocument } from '@/hooks/use-listener';
@@ -25,7 +26,9 @@ function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }): ReactNod
   const unlockWithdrawal = useCallable('unlockWithdrawal');
   const settleWithdrawal = useCallable('settleWithdrawal');
 
-  const { id: withdrawalId, lock } = withdrawal;
+  const { id: withdrawalId, lock, redirection } = withdrawal;
+  const isOpen = isWithdrawalOpen(withdrawal);
+  const canLock = account !== null && canLockWithdrawal(withdrawal, account.uid);
   const holdsLock = lock !== null && lock.reviewerId === account?.uid;
   const instructions =
     holdsLock && lockWithdrawal.data?.status === 'locked' ? lockWithdrawal.data : null;
@@ -39,9 +42,12 @@ function WithdrawalDetails({ withdrawal }: { withdrawal: Withdrawal }): ReactNod
     <Screen
       title={t('ledgerKinds.withdrawal')}
       error={lockWithdrawal.error}
-      footer={isWithdrawalOpen(withdrawal) && controls}
+      footer={isOpen && canLock && controls}
     >
       <Column gap="cards">
+        {isOpen && redirection && (
+          <RedirectionNotice reason={redirection.reason} canLock={canLock} />
+        )}
         <LockNotice withdrawal={withdrawal} holdsLock={holdsLock} result={lockWithdrawal.data} />
         {instructions ? (
           <TransferDetails withdrawal={withdrawal} instructions={instructions} />

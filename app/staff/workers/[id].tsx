@@ -1,15 +1,17 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WorkerDetails, WorkerSummary } from '@/components/profile/worker-summary';
 import { DeleteWorkerButton, WorkerActions } from '@/components/staff/worker-actions';
 import { WorkerActivity } from '@/components/staff/worker-activity';
+import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { BalanceCard } from '@/components/wallet/balance-card';
 import { useFormatters } from '@/context/language';
+import { getRedirectionError } from '@/domain/withdrawal';
 import { getStatusReason, type Worker } from '@/domain/worker';
 import { combineQueries, requireData } from '@/hooks/query-state';
 import { useDocument } from '@/hooks/use-listener';
@@ -49,6 +51,16 @@ export default function StaffWorkerScreen(): ReactNode {
               <Notice tone="neutral" text={t('staff.deletedWorker')} />
             )}
             <BalanceCard wallet={wallet} />
+            {getRedirectionError(wallet, worker) === null && (
+              <Button
+                variant="secondary"
+                icon="bank"
+                label={t('redirection.title')}
+                onPress={() =>
+                  router.push({ pathname: '/staff/redirect-payout', params: { workerId: id } })
+                }
+              />
+            )}
             <WorkerActivity workerId={id} />
             {worker && <WorkerDetails worker={worker} />}
             {worker?.deletionRequestedAt === null && <DeleteWorkerButton workerId={id} />}

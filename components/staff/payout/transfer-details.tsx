@@ -14,14 +14,16 @@ import { NameMatchRow } from '../name-match-row';
 type Props = { withdrawal: Withdrawal; instructions: TransferInstructions };
 
 export function TransferDetails({
-  withdrawal: { id, amountPaise },
+  withdrawal: { id, amountPaise, redirection },
   instructions,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { details, nameMatch, hasMethodChanged } = instructions;
   return (
     <Column gap="cards">
-      {hasMethodChanged && <Notice tone="warning" text={t('transfer.methodChanged')} />}
+      {hasMethodChanged && redirection === null && (
+        <Notice tone="warning" text={t('transfer.methodChanged')} />
+      )}
       <Notice tone="info" text={t('transfer.instructions')} />
       <ListCard>
         <CopyRow

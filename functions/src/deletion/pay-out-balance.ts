@@ -42,6 +42,12 @@ export async function payOutBalance(workerId: string, now: Date): Promise<void> 
 
     const methodFailures = failures.filter(({ methodId }) => methodId === method.id);
     if (methodFailures.some((failure) => hasFailedRecently(failure, now))) return;
-    openWithdrawal(transaction, wallet, { id, amountPaise, methodId: method.id, createdAt: now });
+    openWithdrawal(transaction, wallet, {
+      id,
+      amountPaise,
+      methodId: method.id,
+      redirection: method.redirection,
+      createdAt: now,
+    });
   });
 }

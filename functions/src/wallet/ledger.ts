@@ -115,7 +115,7 @@ export function recordAdjustment(
 export function openWithdrawal(
   transaction: Transaction,
   wallet: Wallet,
-  request: Pick<Withdrawal, 'id' | 'amountPaise' | 'methodId' | 'createdAt'>,
+  request: Pick<Withdrawal, 'id' | 'amountPaise' | 'methodId' | 'redirection' | 'createdAt'>,
 ): void {
   const { workerId } = wallet;
   transaction.create(getRef('withdrawals', request.id), {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { TransferInstructions } from '@/domain/callables';
 import { AppError } from '@/domain/errors';
 import { compareNames } from '@/domain/name-match';
-import { isWithdrawalOpen, type Withdrawal } from '@/domain/withdrawal';
+import { canLockWithdrawal, isWithdrawalOpen, type Withdrawal } from '@/domain/withdrawal';
 
 import { findUserById } from '../auth/auth-users';
 import { defineCallable } from '../callable';
@@ -26,11 +26,12 @@ async function getReviewerPhone(reviewerId: string): Promise<string | null> {
 async function findReviewedMethodId(workerId: string): Promise<string | null> {
   const verification = await findDocument(getRef('verifications', workerId));
   if (verification) return verification.payoutMethodId;
-  // Deactivation deletes the verification. Only a worker's sole method is then known to be reviewed.
+  // Deactivation deletes the verification. Only a sole method that the worker entered is then
+  // known to be reviewed.
   const [method, otherMethod] = await readDocuments(
     queryByWorker('payoutMethods', workerId).limit(2),
   );
-  return method && !otherMethod ? method.id : null;
+  return method?.redirection === null && !otherMethod ? method.id : null;
 }
 
 async function getTransferInstructions({
@@ -62,6 +63,12 @@ export const lockWithdrawal = defineCallable({
         throw new AppError(
           'withdrawal_already_settled',
           `withdrawal ${withdrawalId} has status "${stored.status}"`,
+        );
+      }
+      if (!canLockWithdrawal(stored, callerId)) {
+        throw new AppError(
+          'second_reviewer_required',
+          `reviewer ${callerId} entered the payout method of withdrawal ${withdrawalId}`,
         );
       }
       if (stored.lock !== null || checkedUnlockCount !== stored.unlockHistory.length) return stored;

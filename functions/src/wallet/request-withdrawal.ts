@@ -37,6 +37,7 @@ export const requestWithdrawal = defineCallable({
         id: withdrawalId,
         amountPaise,
         methodId,
+        redirection: null,
         createdAt: now,
       });
     });

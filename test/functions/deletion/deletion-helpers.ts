@@ -9,6 +9,8 @@ import {
   createTaskInReview,
   getMediaKeys,
   pauseTriggers,
+  payoutGateway,
+  readById,
   readCollection,
   runScheduledJob,
   submitPhoto,
@@ -20,7 +22,7 @@ import {
 import { PHONE, signInWithOtp } from '../auth/otp-helpers';
 import { findCollectionsContaining } from '../search-database';
 import { createTicket } from '../support/tickets';
-import { withdrawAmount } from '../wallet/withdrawals';
+import { createFundedWorker, withdrawAmount } from '../wallet/withdrawals';
 import { BANK_DETAILS, prepareApplication, PROFILE } from '../workers/applicants';
 import { reviewProfile } from '../workers/reviews';
 
@@ -46,6 +48,25 @@ export async function runDeletionJob(elapsedDays = 0) {
     addMilliseconds(new Date(), elapsedDays * DAY_MS),
   );
   await waitForTriggers();
+}
+
+export async function createWorkerAwaitingDeletion(balancePaise: number) {
+  const worker = await createFundedWorker(balancePaise);
+  await worker.api.requestDeletion({});
+  return worker;
+}
+
+/** Creates a deactivated worker whose payout failed. Later withdrawals stay `processing`. */
+export async function createUnpaidDeactivatedWorker(balancePaise: number) {
+  await payoutGateway.configure({ outcome: 'failed' });
+  const worker = await createWorkerAwaitingDeletion(balancePaise);
+  await runDeletionJob(29);
+  await payoutGateway.configure({ outcome: 'processing' });
+  return worker;
+}
+
+export async function readOpenWithdrawalId(worker: TestUser) {
+  return (await readById('wallets', worker.id)).openWithdrawalId!;
 }
 
 export async function hasAuthUser({ id }: { id: string }) {

@@ -31,21 +31,16 @@ import {
 } from '../wallet/withdrawals';
 import { BANK_DETAILS } from '../workers/applicants';
 
-import { hasAuthUser, runDeletionJob } from './deletion-helpers';
+import {
+  createWorkerAwaitingDeletion,
+  hasAuthUser,
+  readOpenWithdrawalId,
+  runDeletionJob,
+} from './deletion-helpers';
 
 setUpBackend();
 
 const UNPAID_TICKET = { topic: 'unpaid_balance', status: 'open' };
-
-async function createWorkerAwaitingDeletion(balancePaise: number) {
-  const worker = await createFundedWorker(balancePaise);
-  await worker.api.requestDeletion({});
-  return worker;
-}
-
-async function readOpenWithdrawalId(worker: TestUser) {
-  return (await readById('wallets', worker.id)).openWithdrawalId!;
-}
 
 async function getPaidAmounts() {
   return (await payoutGateway.getPayments()).map(({ amountPaise }) => amountPaise);
