@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { REASON_PRESETS, type ReasonCategory } from '@/domain/reasons';
+import type { SheetCategory } from '@/components/staff/reason-button';
+import { REASON_PRESETS } from '@/domain/reasons';
 import { describeDraft } from '@/domain/task-draft';
 
 import { FAKE_SERVER_URL } from '../environment';
@@ -73,7 +74,7 @@ export async function takePhoto(device: Device, t: TFunction): Promise<void> {
 export async function submitReason(
   staff: Device,
   t: TFunction,
-  category: Exclude<ReasonCategory, 'adjustment'>,
+  category: SheetCategory,
 ): Promise<void> {
   const screenName = `${category.replace(/[A-Z]/g, '-$&').toLowerCase()}-sheet`;
   await staff.pressButton(t(`staffActions.${category}.label`));

@@ -115,6 +115,14 @@ export async function seedOverdueTask({ reviewer, worker }: Participants): Promi
   await setOnline(worker, true);
   const taskId = await postTask(reviewer, OVERDUE_TASK, getRecentInstant(110));
   await worker.call('acceptTask', { taskId }, getRecentInstant(105));
+  const pickedUpAt = getRecentInstant(90);
+  for (const stepIndex of [0, 1]) {
+    await worker.call(
+      'completeStep',
+      { taskId, stepIndex, doneAt: pickedUpAt.toISOString() },
+      pickedUpAt,
+    );
+  }
   await setOnline(worker, false);
   return taskId;
 }

@@ -6,7 +6,7 @@ import type { CameraService, ViewfinderProps } from '@/lib/services';
 
 import type { ActiveTaskStore } from './active-task';
 import { captureScene, createSceneUri, getIdScene, type Scene } from './scenes';
-import { createFakePermission } from './settings';
+import { createFakePermission, deviceSettings } from './settings';
 
 interface Props extends ViewfinderProps {
   selectScene(facing: ViewfinderProps['facing']): Scene;
@@ -17,7 +17,13 @@ function SceneViewfinder({ ref, facing, onReady, onError, selectScene }: Props):
   const [uri, setUri] = useState<string>();
 
   useEffect(() => void createSceneUri(scene).then(setUri), [scene]);
-  useImperativeHandle(ref, () => ({ takePhoto: () => captureScene(scene) }));
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      if (!deviceSettings.getState().isCameraAvailable)
+        throw new Error('isCameraAvailable is false');
+      return captureScene(scene);
+    },
+  }));
 
   return <Image source={uri} onLoad={onReady} onError={onError} style={StyleSheet.absoluteFill} />;
 }

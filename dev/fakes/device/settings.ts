@@ -8,6 +8,7 @@ type PermissionName = 'locationPermission' | 'cameraPermission' | 'pushPermissio
 export interface DeviceSettings extends Record<PermissionName, PermissionStatus> {
   isLocationEnabled: boolean;
   isLocationApproximate: boolean;
+  isCameraAvailable: boolean;
 }
 
 export const deviceSettings = createStore<DeviceSettings>(() => ({
@@ -16,6 +17,7 @@ export const deviceSettings = createStore<DeviceSettings>(() => ({
   pushPermission: 'undetermined',
   isLocationEnabled: true,
   isLocationApproximate: false,
+  isCameraAvailable: true,
 }));
 
 /** A request grants the permission unless `deviceSettings` has it as denied. */

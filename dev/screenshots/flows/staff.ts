@@ -14,6 +14,7 @@ import type { FlowContext } from '../run-flow';
 import { goBack, openSignedInDevice, submitReason } from '../steps';
 
 import { captureQueues } from './staff-queues';
+import { captureRedirection } from './staff-redirection';
 
 async function captureWorkerSearch(staff: Device, t: TFunction): Promise<void> {
   await staff.pressRow(t('staff.findWorker'));
@@ -28,7 +29,6 @@ async function captureWorkerSearch(staff: Device, t: TFunction): Promise<void> {
   await staff.captureScreen('worker-suspended', t('status.suspended.tag'));
   await submitReason(staff, t, 'reinstatement');
   await submitReason(staff, t, 'deletion');
-  await goBack(staff, t, 2);
 }
 
 async function captureTaskList(staff: Device, t: TFunction): Promise<void> {
@@ -52,6 +52,10 @@ async function captureDuplication(staff: Device, t: TFunction): Promise<void> {
   await staff.captureScreen('new-task-outside-city', t('errors.point_outside_city'));
   await staff.fillField(coordinatesLabel, `${lat}, ${lng}`);
   await staff.pressButton(t('common.continue'));
+  await staff.fillField(t('newTask.recipientPhone'), '');
+  await staff.pressButton(t('common.continue'));
+  await staff.captureScreen('new-task-no-recipient', t('newTask.noRecipientPhone'));
+  await staff.pressButton(t('common.back'));
   await staff.fillField(t('newTask.recipientPhone'), '9000000105');
   await staff.pressButton(t('common.continue'));
   await staff.pressButton(t('newTask.post'));
@@ -66,6 +70,7 @@ export async function captureStaff(context: FlowContext): Promise<void> {
   await staff.captureScreen('home', t('staff.queues'), { scrolls: true, hasDarkVariant: true });
   await captureQueues(staff, { ...context, seed });
   await captureWorkerSearch(staff, t);
+  await captureRedirection(staff, { ...context, seed });
   await captureTaskList(staff, t);
   await captureDuplication(staff, t);
 

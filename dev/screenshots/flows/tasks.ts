@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { devServices } from '@/dev/functions/services';
 import { NEW_WORKER } from '@/dev/seed/accounts';
+import { postTask } from '@/dev/seed/actions';
 import { OPEN_TASKS, type SeedTask } from '@/dev/seed/tasks';
 import { formatRupees } from '@/domain/money';
 import { MAX_CODE_ATTEMPTS } from '@/domain/proof';
@@ -23,7 +24,7 @@ import {
 
 async function cancelTask({ reviewer }: FlowContext, { pickup }: SeedTask): Promise<void> {
   const query = getCollection('tasks')
-    .where('status', 'in', ['open', 'accepted'])
+    .where('status', 'in', ['open', 'in_progress'])
     .where('pickup.label', '==', pickup.label);
   for (const { id } of await readDocuments(query)) {
     await reviewer.call('cancelTask', { taskId: id, reason: 'customer_cancelled' });
@@ -123,12 +124,33 @@ async function captureUnfinishedTask(worker: Device, t: TFunction): Promise<void
   await worker.changeSettings({ cameraPermission: 'denied' });
   await worker.pressButton(t('active.unfinishedPhoto'));
   await worker.captureScreen('camera-denied', t('camera.denied'));
-  await worker.changeSettings({ cameraPermission: 'granted' });
+  await worker.changeSettings({ cameraPermission: 'granted', isCameraAvailable: false });
+  await worker.pressButton(t('camera.capture'));
+  await worker.captureScreen('camera-failed', t('camera.failed'));
+  await worker.changeSettings({ isCameraAvailable: true });
+  await worker.pressButton(t('common.retry'));
   await takePhoto(worker, t);
   await worker.captureScreen('home-task-in-review', OPEN_TASKS.photo.pickup.label);
   await worker.pressButton(t('home.viewDetails'));
   await worker.captureScreen('task-in-review', t('history.flagged'), { scrolls: true });
   await goBack(worker, t);
+}
+
+async function captureCancellation(worker: Device, context: FlowContext): Promise<void> {
+  const { t, reviewer } = context;
+  const task = OPEN_TASKS.delivery;
+  await cancelTask(context, OPEN_TASKS.photo);
+  await postTask(reviewer, task);
+  await acceptOffer(worker, t, task);
+  await completeSteps(worker, t, task, 0, 2);
+  await worker.waitForRemoval(t('outbox.notSent'));
+
+  await cancelTask(context, task);
+  await worker.captureScreen('home-task-cancelled', t('outcome.cancelled.title'));
+  await worker.pressButton(t('home.viewDetails'));
+  await worker.captureScreen('task-cancelled', t('history.mayHoldGoods'));
+  await goBack(worker, t);
+  await worker.pressButton(t('common.dismiss'));
 }
 
 export async function captureTasks(context: FlowContext): Promise<void> {
@@ -140,11 +162,7 @@ export async function captureTasks(context: FlowContext): Promise<void> {
   await captureCodeProof(worker, t);
   await captureSafety(worker, t);
   await captureUnfinishedTask(worker, t);
-
-  await acceptOffer(worker, t, OPEN_TASKS.photo);
-  await cancelTask(context, OPEN_TASKS.photo);
-  await worker.captureScreen('home-task-cancelled', t('outcome.cancelled.title'));
-  await worker.pressButton(t('common.dismiss'));
+  await captureCancellation(worker, context);
   await worker.captureScreen('home-no-offers', t('home.noOffers'));
 
   await setIdleWorkersOffline(addMilliseconds(new Date(), 2 * IDLE_TIMEOUT_MS), devServices);
