@@ -1,10 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EMPTY_REASON_VALUES, getReason, ReasonFields } from '@/components/staff/reason-fields';
+import { Button } from '@/components/ui/button';
 import { DiscardGuard } from '@/components/ui/discard-guard';
 import { NetworkButton } from '@/components/ui/network-button';
 import { Notice } from '@/components/ui/notice';
@@ -20,6 +21,20 @@ import { useCallable } from '@/hooks/use-callable';
 import { useDocument } from '@/hooks/use-listener';
 import { getStaffRoute } from '@/lib/routes';
 
+/** The deletion job can open a withdrawal at any time, and so can a request with a lost response. */
+function OpenWithdrawalLink({ withdrawalId }: { withdrawalId: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice tone="info" text={t('redirection.alreadyOpen')} />
+      <Button
+        label={t('redirection.viewWithdrawal')}
+        onPress={() => router.push(getStaffRoute('withdrawals', withdrawalId))}
+      />
+    </>
+  );
+}
+
 function RedirectionForm({ wallet }: { wallet: Wallet }): ReactNode {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { ...EMPTY_PAYOUT_VALUES, ...EMPTY_REASON_VALUES } });
@@ -27,10 +42,11 @@ function RedirectionForm({ wallet }: { wallet: Wallet }): ReactNode {
   const [requestId] = useState(randomUUID);
   const redirectPayout = useCallable('redirectPayout');
 
-  // The wallet names the withdrawal even when the callable's response is lost.
-  const withdrawalId = redirectPayout.data?.withdrawalId ?? wallet.openWithdrawalId;
-  if (withdrawalId !== null) return <Redirect href={getStaffRoute('withdrawals', withdrawalId)} />;
+  if (redirectPayout.isSuccess) {
+    return <Redirect href={getStaffRoute('withdrawals', redirectPayout.data.withdrawalId)} />;
+  }
 
+  const openWithdrawalId = redirectPayout.isPending ? null : wallet.openWithdrawalId;
   const submitForm = form.handleSubmit((values) =>
     redirectPayout.mutate({
       requestId,
@@ -43,13 +59,19 @@ function RedirectionForm({ wallet }: { wallet: Wallet }): ReactNode {
   return (
     <Screen
       title={t('redirection.title')}
-      error={redirectPayout.error}
+      error={openWithdrawalId ? null : redirectPayout.error}
       footer={
-        <NetworkButton
-          label={t('redirection.confirm', { amount: formatRupees(getMaxWithdrawalPaise(wallet)) })}
-          isLoading={redirectPayout.isPending}
-          onPress={submitForm}
-        />
+        openWithdrawalId ? (
+          <OpenWithdrawalLink withdrawalId={openWithdrawalId} />
+        ) : (
+          <NetworkButton
+            label={t('redirection.confirm', {
+              amount: formatRupees(getMaxWithdrawalPaise(wallet)),
+            })}
+            isLoading={redirectPayout.isPending}
+            onPress={submitForm}
+          />
+        )
       }
     >
       <Notice tone="warning" text={t('redirection.identityCheck')} />

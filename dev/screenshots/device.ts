@@ -73,10 +73,12 @@ export class Device {
     await this.waitForAction(saveScreenshots(this.page, this.createFilePath(screenName), options));
   }
 
-  // Firestore restarts its streams on the browser's `online` event.
+  // Firestore restarts its streams on the browser's `online` event. A reload rejects `evaluate`.
   private waitForAction(action: Promise<void>): Promise<void> {
     return waitWithListenerRestarts(action, () =>
-      this.page.evaluate(() => navigator.onLine && window.dispatchEvent(new Event('online'))),
+      this.page
+        .evaluate(() => navigator.onLine && window.dispatchEvent(new Event('online')))
+        .catch(() => null),
     );
   }
 

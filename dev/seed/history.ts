@@ -110,7 +110,7 @@ export async function seedHistory(participants: Participants): Promise<OpenItems
   return openItems;
 }
 
-/** Resolves to the ID of a task that the worker accepted and did not start. */
+/** Resolves to the ID of a task whose item the worker picked up and did not deliver. */
 export async function seedOverdueTask({ reviewer, worker }: Participants): Promise<string> {
   await setOnline(worker, true);
   const taskId = await postTask(reviewer, OVERDUE_TASK, getRecentInstant(110));

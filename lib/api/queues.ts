@@ -70,13 +70,14 @@ export async function fetchQueueCount(firestore: Firestore, name: QueueName): Pr
   return (await getCountFromServer(queryQueue(name).build(firestore))).data().count;
 }
 
-/** Resolves to the oldest item other than `currentId` that no reviewer has locked, or to null. */
+/** Resolves to the oldest item other than `currentId` that any reviewer can take, or to null. */
 export async function fetchNextItemId(
   firestore: Firestore,
   name: DecisionQueueName,
   currentId: string,
 ): Promise<string | null> {
-  const constraints = name === 'withdrawals' ? [where('lock', '==', null)] : [];
+  const constraints =
+    name === 'withdrawals' ? [where('lock', '==', null), where('redirection', '==', null)] : [];
   const { docs } = await getDocsFromServer(
     query(queryQueue(name).build(firestore), ...constraints, limit(2)),
   );

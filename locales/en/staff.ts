@@ -120,5 +120,7 @@ export const staffTexts = {
     confirm: 'Send {{amount}} for payment',
     enteredByOther:
       'Another reviewer entered this account, not the worker. Check the worker’s request before you pay. Reason: {{reason}}',
+    alreadyOpen: 'A withdrawal is open for this wallet.',
+    viewWithdrawal: 'View withdrawal',
   },
 };

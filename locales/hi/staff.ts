@@ -118,5 +118,7 @@ export const staffTexts: typeof english = {
     confirm: '{{amount}} पेमेंट के लिए भेजें',
     enteredByOther:
       'यह खाता वर्कर ने नहीं, किसी और रिव्यूअर ने डाला है। पैसे भेजने से पहले वर्कर की रिक्वेस्ट देख लें। वजह: {{reason}}',
+    alreadyOpen: 'इस वॉलेट का एक पेमेंट अभी रास्ते में है।',
+    viewWithdrawal: 'पेमेंट देखें',
   },
 };

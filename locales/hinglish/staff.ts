@@ -116,11 +116,13 @@ export const staffTexts: typeof english = {
     creditedText: 'Worker ko yeh wajah ke saath wallet mein dikhenge.',
   },
   redirection: {
-    title: 'Doosre account mein bhejein',
+    title: 'Doosra account daalein',
     identityCheck:
       'Pehle pakka karein ki yeh wahi worker hai. Unse pichhle task aur payment poochhein aur record se milayein.',
     confirm: '{{amount}} payment ke liye bhejein',
     enteredByOther:
       'Yeh account worker ne nahi, kisi aur reviewer ne daala hai. Paise bhejne se pehle worker ki request dekh lein. Wajah: {{reason}}',
+    alreadyOpen: 'Is wallet ka ek payment abhi raaste mein hai.',
+    viewWithdrawal: 'Payment dekhein',
   },
 };

@@ -1,3 +1,4 @@
+import type { PayoutMethod } from '@/domain/payout-method';
 import { addMilliseconds, DAY_MS, getIndiaDate } from '@/domain/time';
 import { getMaxWithdrawalPaise, type Withdrawal } from '@/domain/withdrawal';
 
@@ -21,23 +22,27 @@ function hasFailedRecently({ settlementHistory }: Withdrawal, now: Date): boolea
   );
 }
 
+/** The failure can be a second reviewer's refusal, which a retry must not override. */
+function isFailedRedirection({ id, redirection }: PayoutMethod, failures: Withdrawal[]): boolean {
+  return redirection !== null && failures.some(({ methodId }) => methodId === id);
+}
+
 /** Withdraws the balance to the latest payout method, with no minimum, at most once per date. */
 export async function payOutBalance(workerId: string, now: Date): Promise<void> {
   const id = deriveDocumentId(workerId, `deletion:${getIndiaDate(now)}`);
-  const latestMethodQuery = queryByWorker('payoutMethods', workerId)
-    .orderBy('createdAt', 'desc')
-    .limit(1);
+  const methodsQuery = queryByWorker('payoutMethods', workerId).orderBy('createdAt', 'desc');
   const failuresQuery = queryByWorker('withdrawals', workerId).where('status', '==', 'failed');
 
   await runTransaction(async (transaction) => {
-    const [wallet, [method], earlierWithdrawal, failures] = await Promise.all([
+    const [wallet, methods, earlierWithdrawal, failures] = await Promise.all([
       readDocument(getRef('wallets', workerId), transaction),
-      readDocuments(latestMethodQuery, transaction),
+      readDocuments(methodsQuery, transaction),
       findDocument(getRef('withdrawals', id), transaction),
       readDocuments(failuresQuery, transaction),
     ]);
     const amountPaise = getMaxWithdrawalPaise(wallet);
     if (amountPaise === 0 || wallet.openWithdrawalId !== null) return;
+    const method = methods.find((candidate) => !isFailedRedirection(candidate, failures));
     if (!method || earlierWithdrawal) return;
 
     const methodFailures = failures.filter(({ methodId }) => methodId === method.id);

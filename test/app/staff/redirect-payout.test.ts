@@ -1,12 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { createUnpaidDeactivatedWorker } from '@/test/functions/deletion/deletion-helpers';
+import {
+  createUnpaidDeactivatedWorker,
+  runDeletionJob,
+} from '@/test/functions/deletion/deletion-helpers';
 import { addBalance, createApprovedWorker, createReviewer, payoutGateway } from '@/test/support';
 import { findText, loseNextResponse, pressControl, setUpApp } from '@/test/support/app';
 
-import { BANK_DETAILS, enterBankDetails, findDetail, findErrorTexts } from '../screen-helpers';
+import {
+  BANK_DETAILS,
+  createWithdrawal,
+  enterBankDetails,
+  findDetail,
+  findErrorTexts,
+} from '../screen-helpers';
 
-import { startStaffApp } from './staff-flows';
+import { startStaffApp, submitReason } from './staff-flows';
 
 setUpApp();
 
@@ -31,10 +40,18 @@ describe('from the ticket of an unpaid balance', () => {
     expect(screen.queryByRole('button', { name: 'Lock and show details' })).not.toBeOnTheScreen();
   });
 
-  test('the withdrawal opens when the response is lost', async () => {
+  test('a withdrawal that the job opens is reported, and the input stays', async () => {
+    await runDeletionJob(31);
+
+    expect(await findText(/^A withdrawal is open/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Account number')).toHaveDisplayValue('0012 3456 7890');
+  });
+
+  test('after a lost response, the form links to the new withdrawal', async () => {
     loseNextResponse('redirectPayout');
 
     await pressControl('Send ₹50 for payment');
+    await pressControl('View withdrawal');
 
     expect(await findText(SECOND_REVIEWER_TEXT)).toBeOnTheScreen();
   });
@@ -51,7 +68,7 @@ describe('from the ticket of an unpaid balance', () => {
   });
 });
 
-test('a second reviewer gets the details with a warning that staff entered them', async () => {
+async function createRedirectedWithdrawal() {
   const worker = await createUnpaidDeactivatedWorker(5_000);
   const firstReviewer = await createReviewer();
   const { withdrawalId } = await firstReviewer.api.redirectPayout({
@@ -60,7 +77,24 @@ test('a second reviewer gets the details with a warning that staff entered them'
     details: BANK_DETAILS,
     reason: 'identified_by_email',
   });
+  return withdrawalId;
+}
+
+test('a settlement does not open a redirected withdrawal next', async () => {
+  await createRedirectedWithdrawal();
+  const withdrawalId = await createWithdrawal(await createApprovedWorker(), 20_000);
+  await createWithdrawal(await createApprovedWorker(), 30_000);
   await startStaffApp(`/staff/withdrawals/${withdrawalId}`);
+  await pressControl('Lock and show details');
+
+  await submitReason('Mark as failed', 'Account or UPI ID is not valid', 'Record failure');
+  await findText('₹300');
+
+  expect(screen.getByRole('button', { name: 'Lock and show details' })).toBeEnabled();
+});
+
+test('a second reviewer gets the details with a warning that staff entered them', async () => {
+  await startStaffApp(`/staff/withdrawals/${await createRedirectedWithdrawal()}`);
 
   await pressControl('Lock and show details');
 
