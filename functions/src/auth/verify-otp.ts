@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import { getFirestore, GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { AppError, type ErrorCode } from '@/domain/errors';
@@ -9,6 +10,7 @@ import { createDraftWorker, type Worker } from '@/domain/worker';
 
 import { definePublicCallable, type PublicContext } from '../callable';
 import { findDocument, getRef, runTransaction } from '../firestore';
+import { hasErrorCode } from '../has-error-code';
 import { createParsedSchema, languageSchema } from '../schemas';
 
 import { findOrCreateUser } from './auth-users';
@@ -37,12 +39,15 @@ function consumeAttempt(
 }
 
 async function createWorkerIfMissing(worker: Worker): Promise<void> {
-  const workerRef = getRef('workers', worker.id);
-  await runTransaction(async (transaction) => {
-    if (await findDocument(workerRef, transaction)) return;
-    transaction.create(workerRef, worker);
-    transaction.create(getRef('wallets', worker.id), createEmptyWallet(worker.id));
-  });
+  try {
+    await getFirestore()
+      .batch()
+      .create(getRef('workers', worker.id), worker)
+      .create(getRef('wallets', worker.id), createEmptyWallet(worker.id))
+      .commit();
+  } catch (error) {
+    if (!hasErrorCode(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+  }
 }
 
 export const verifyOtp = definePublicCallable({

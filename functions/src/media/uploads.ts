@@ -4,7 +4,7 @@ import { AppError } from '@/domain/errors';
 import { MAX_UPLOADS_PER_DAY } from '@/domain/media';
 import { DAY_MS } from '@/domain/time';
 
-import { findDocument, getRef, queryByWorker } from '../firestore';
+import { allowMissing, getRef, queryByWorker, readBatch } from '../firestore';
 import { computeSha256 } from '../hashing';
 import type { RateLimit } from '../rate-limit';
 import type { Upload } from '../server-collections';
@@ -28,14 +28,16 @@ export function assertKeyOwner(key: string, workerId: string): void {
   }
 }
 
-export async function assertOwnUpload(
+export async function assertOwnUploads(
   transaction: Transaction,
-  key: string,
+  keys: string[],
   workerId: string,
 ): Promise<void> {
-  assertKeyOwner(key, workerId);
-  const upload = await findDocument(getRef('uploads', key), transaction);
-  if (!upload?.isStored) throw new AppError('photo_missing', `media key ${key} is not stored`);
+  for (const key of keys) assertKeyOwner(key, workerId);
+  const uploadRefs = keys.map((key) => allowMissing(getRef('uploads', key)));
+  const uploads = await readBatch(transaction, uploadRefs);
+  const missingKey = keys.find((_key, index) => !uploads[index]?.isStored);
+  if (missingKey) throw new AppError('photo_missing', `media key ${missingKey} is not stored`);
 }
 
 /** Deletes the worker's images that have `purpose`, except for `retainedKeys`. */

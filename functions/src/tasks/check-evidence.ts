@@ -13,7 +13,7 @@ import type { Task } from '@/domain/task';
 import { getCurrentStep } from '@/domain/task-steps';
 
 import { getRef, readDocument } from '../firestore';
-import { assertOwnUpload } from '../media/uploads';
+import { assertOwnUploads } from '../media/uploads';
 
 export interface Submission {
   requestId: string;
@@ -81,6 +81,6 @@ export async function checkEvidence(
   }
   if (evidence.kind === 'code') return checkCode(transaction, task, evidence.codeHash, requestId);
 
-  await assertOwnUpload(transaction, evidence.photoKey, workerId);
+  await assertOwnUploads(transaction, [evidence.photoKey], workerId);
   return { isFinal: true, flag: evidence.unfinishedReason ?? getPhotoFlag(task, position) };
 }

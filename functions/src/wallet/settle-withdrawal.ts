@@ -64,7 +64,7 @@ export const settleWithdrawal = defineCallable({
     ]),
   }),
   async handle({ withdrawalId, settlement }, { callerId, services, now }) {
-    const settledWithdrawal = await runTransaction(async (transaction) => {
+    const settled = await runTransaction(async (transaction) => {
       const withdrawal = await readDocument(getRef('withdrawals', withdrawalId), transaction);
       if (isRecorded(withdrawal, settlement)) return null;
       assertSettleable(withdrawal, settlement, callerId);
@@ -84,11 +84,11 @@ export const settleWithdrawal = defineCallable({
         reviewerId: callerId,
         at: now,
       });
-      return withdrawal;
+      return { withdrawal, worker };
     });
 
-    if (settledWithdrawal)
-      await notifySettlement(services.pushSender, settledWithdrawal, settlement);
+    if (settled)
+      await notifySettlement(services.pushSender, settled.withdrawal, settlement, settled.worker);
     return null;
   },
 });

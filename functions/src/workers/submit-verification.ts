@@ -16,7 +16,7 @@ import { getApplicationError, getDobError, hasProfileDetails, type Worker } from
 import { type CallerContext, defineCallable } from '../callable';
 import { allowMissing, getRef, readBatch, readDocument, runTransaction } from '../firestore';
 import { computeKeyedHash } from '../hashing';
-import { assertOwnUpload, deleteUploads } from '../media/uploads';
+import { assertOwnUploads, deleteUploads } from '../media/uploads';
 import { dateTimeSchema, idSchema } from '../schemas';
 
 import { replaceIdNumberHash } from './id-number-hashes';
@@ -106,7 +106,7 @@ export const submitVerification = defineCallable({
       if (isAwaitingReview(worker, previous, { ...photoKeys, idType, idNumberMasked })) return;
 
       const { name, payoutMethodId } = validateProfile(worker, now);
-      await Promise.all(keys.map((key) => assertOwnUpload(transaction, key, workerId)));
+      await assertOwnUploads(transaction, keys, workerId);
 
       await replaceIdNumberHash(transaction, workerId, hash);
       transaction.set(getRef('verifications', workerId), {
