@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ServicesProvider } from '@/context/services';
 import type { Services } from '@/lib/services';
@@ -13,7 +14,10 @@ const routes = require.context('./app');
 export function AppRoot({ services }: { services: Services }): ReactNode {
   return (
     <ServicesProvider services={services}>
-      <ExpoRoot context={routes} />
+      {/* Outside the router's error boundary, whose screen needs it too. */}
+      <KeyboardProvider>
+        <ExpoRoot context={routes} />
+      </KeyboardProvider>
     </ServicesProvider>
   );
 }

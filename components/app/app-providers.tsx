@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/ui/toast-host';
 import { LanguageProvider } from '@/context/language';
@@ -39,11 +38,9 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <RootQueryProvider>
       <NetworkProvider>
-        <KeyboardProvider>
-          <PreferenceProviders>
-            <ToastHost>{children}</ToastHost>
-          </PreferenceProviders>
-        </KeyboardProvider>
+        <PreferenceProviders>
+          <ToastHost>{children}</ToastHost>
+        </PreferenceProviders>
       </NetworkProvider>
     </RootQueryProvider>
   );

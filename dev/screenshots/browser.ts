@@ -22,11 +22,13 @@ export function launchBrowser(): Promise<Browser> {
   return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 }
 
-/** Chromium logs each failed request, and Firestore each lost connection. The flows cause both. */
+/** The flows cause failed requests, lost connections and one crash, each of which is logged. */
 function isAppError(message: ConsoleMessage): boolean {
   return (
     message.type() === 'error' &&
-    !/^Failed to load resource|Could not reach Cloud Firestore backend/.test(message.text())
+    !/^Failed to load resource|Could not reach Cloud Firestore backend|simulatesCrash is true/.test(
+      message.text(),
+    )
   );
 }
 

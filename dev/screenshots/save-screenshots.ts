@@ -9,6 +9,7 @@ export interface CaptureOptions {
   showsToast?: boolean;
 }
 
+const EXPO_ERROR_VIEWS = '#error-overlay, #error-toast';
 const TOP_PAGE_COUNT = -100;
 // Consecutive screenshots overlap, so that no line is cut in both.
 const NEXT_PAGE_COUNT = 0.9;
@@ -53,7 +54,8 @@ export async function saveScreenshots(
 ): Promise<void> {
   async function saveViewport(suffix: string): Promise<void> {
     await waitUntilRendered(page);
-    const style = showsToast ? undefined : '[role=status] { display: none }';
+    const hiddenElements = showsToast ? EXPO_ERROR_VIEWS : `${EXPO_ERROR_VIEWS}, [role=status]`;
+    const style = `${hiddenElements} { display: none }`;
     await page.screenshot({ path: `${filePath}${suffix}.png`, animations: 'disabled', style });
   }
 

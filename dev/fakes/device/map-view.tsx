@@ -5,6 +5,8 @@ import { StaticMapView } from '@/components/map/static-map-view';
 import { type ArchiveEntry, TILE_ARCHIVE } from '@/lib/map/tile-archive';
 import type { MapViewProps } from '@/lib/services';
 
+import { deviceSettings } from './settings';
+
 // The archive loads at startup, because the map also works with no network.
 const archive = fetch(Asset.fromModule(TILE_ARCHIVE).uri).then((response) => response.blob());
 
@@ -13,5 +15,6 @@ async function loadTile({ offset, byteCount }: ArchiveEntry): Promise<string> {
 }
 
 export function BrowserMapView(props: MapViewProps): ReactElement {
+  if (deviceSettings.getState().simulatesCrash) throw new Error('simulatesCrash is true');
   return <StaticMapView {...props} loadTile={loadTile} />;
 }

@@ -9,6 +9,8 @@ export interface DeviceSettings extends Record<PermissionName, PermissionStatus>
   isLocationEnabled: boolean;
   isLocationApproximate: boolean;
   isCameraAvailable: boolean;
+  /** Makes the map view throw while it renders, which shows the crash screen. */
+  simulatesCrash: boolean;
 }
 
 export const deviceSettings = createStore<DeviceSettings>(() => ({
@@ -18,6 +20,7 @@ export const deviceSettings = createStore<DeviceSettings>(() => ({
   isLocationEnabled: true,
   isLocationApproximate: false,
   isCameraAvailable: true,
+  simulatesCrash: false,
 }));
 
 /** A request grants the permission unless `deviceSettings` has it as denied. */

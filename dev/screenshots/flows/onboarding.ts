@@ -141,4 +141,8 @@ export async function captureOnboarding(context: FlowContext): Promise<void> {
   await worker.captureScreen('status-approved', t('status.approved.title'));
   await worker.pressButton(t('common.goHome'));
   await performFirstTask(worker, t);
+
+  await worker.changeSettings({ simulatesCrash: true });
+  await worker.pressRow(OPEN_TASKS.delivery.pickup.label);
+  await worker.captureScreen('crash', t('common.crashTitle'));
 }
